@@ -1,7 +1,7 @@
 const { readdirSync } = require("node:fs");
 
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 /** A layer imports only the layers after it. */
 const LAYERS = ["app", "features", "shared", "stores", "core", "config"];

@@ -17,6 +17,7 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
