@@ -1,0 +1,83 @@
+import type { Separator } from "@/config/settings-types";
+
+/** Longer text is refused before any pattern runs on it. */
+const MAX_TEXT_LENGTH = 100;
+
+/** No sign but "-", no grouping: the usual cell of an imported table. */
+const CLEAN_NUMBER = { period: /^-?\d+(?:\.\d+)?$/, comma: /^-?\d+(?:,\d+)?$/ } as const;
+const OTHER_SEPARATOR = { period: "comma", comma: "period" } as const;
+
+const CURRENCY_CODES = "USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|INR|BRL|MXN|SEK|NOK|DKK|PLN|CZK|ZAR";
+const UNIT = new RegExp(
+  `(?:US|CA|AU|NZ|HK|MX|[ACRS])?\\$|[¢£¥\\u20a0-\\u20c0%]|${CURRENCY_CODES}|(?:kr|zł|Kč)$`,
+);
+/** What stands before the digits, the digits with their marks and exponent, and what follows. */
+const NUMBER_PARTS = /^([^\d.,]*)([\d.,](?:.*[\d.,])?)([^\d.,]*)$/;
+
+/** The text around the digits, with "#" in their position, and the sign that it stands for. */
+const SIGN_BY_AFFIXES = new Map([
+  ["#", 1],
+  ["+#", 1],
+  ["-#", -1],
+  ["#-", -1],
+  ["(#)", -1],
+]);
+
+/**
+ * Returns a pattern for unsigned digits: either ungrouped with an optional exponent, or grouped in
+ * threes (1,234,567) or in the Indian way (12,34,567) by one kind of mark.
+ */
+function createDigitsPattern(decimalMark: string, groupMark: string): RegExp {
+  const fraction = `(?:[${decimalMark}]\\d*)?`;
+  const ungrouped = `(?:\\d+${fraction}|[${decimalMark}]\\d+)(?:[eE][+-]?\\d+)?`;
+  const groupings = [groupMark, " ", "'"].flatMap((mark) => [
+    `[1-9]\\d{0,2}(?:[${mark}]\\d{3})+`,
+    `[1-9]\\d?(?:[${mark}]\\d{2})+[${mark}]\\d{3}`,
+  ]);
+  return new RegExp(`^(?:${ungrouped}|(?:${groupings.join("|")})${fraction})$`);
+}
+
+const NOTATIONS = {
+  period: { pattern: createDigitsPattern(".", ","), groupMarks: /[, ']/g },
+  comma: { pattern: createDigitsPattern(",", "."), groupMarks: /[. ']/g },
+} as const;
+
+function parseDigits(digits: string, separator: Separator): number | null {
+  const { pattern, groupMarks } = NOTATIONS[separator];
+  return pattern.test(digits) ? Number(digits.replace(groupMarks, "").replace(",", ".")) : null;
+}
+
+function parseSign(prefix: string, suffix: string): number | null {
+  const affixes = `${prefix}#${suffix}`.replace(UNIT, "").replace(/ /g, "");
+  return SIGN_BY_AFFIXES.get(affixes) ?? null;
+}
+
+function normalizeCharacters(text: string): string {
+  return text
+    .trim()
+    .replace(/[\u00a0\u2007\u2009\u202f]/g, " ")
+    .replace(/[−–]/g, "-")
+    .replace(/’/g, "'");
+}
+
+/**
+ * Reads a number as people write it: with grouping, a currency or percent sign ("6%" is 6), either
+ * minus, accounting parentheses or an exponent. Text that does not fit `separator` is read with the
+ * other one: with "comma", "1.400" is 1400 and "1.1" is 1.1. Returns null for anything else.
+ */
+export function parseLocalizedNumber(text: string, separator: Separator): number | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  if (CLEAN_NUMBER[separator].test(text)) {
+    return Number(separator === "comma" ? text.replace(",", ".") : text) || 0;
+  }
+
+  const parts = NUMBER_PARTS.exec(normalizeCharacters(text));
+  if (parts === null) return null;
+
+  const [, prefix, digits, suffix] = parts;
+  const sign = parseSign(prefix, suffix);
+  const magnitude =
+    parseDigits(digits, separator) ?? parseDigits(digits, OTHER_SEPARATOR[separator]);
+  if (sign === null || magnitude === null || !Number.isFinite(magnitude)) return null;
+  return magnitude === 0 ? 0 : sign * magnitude;
+}
