@@ -1,0 +1,117 @@
+import { showErrorToast } from "@/core/feedback/toast";
+
+import { removeOrphanPayloads } from "./database";
+import { findPayloadIds } from "./payload-reference";
+
+export const RETRY_DELAY_MS = 5000;
+
+/** Saves one document. A writer that is queued several times runs once, with the latest state. */
+export interface Writer {
+  readonly serialize: () => string;
+  readonly write: () => Promise<void>;
+}
+
+const queuedWriters = new Set<Writer>();
+const delayTimers = new Map<Writer, ReturnType<typeof setTimeout>>();
+const retainedPayloadIds = new Map<string, readonly string[]>();
+let lastTask: Promise<unknown> = Promise.resolve();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let isFailing = false;
+let finishWrites: (() => Promise<void>) | null = null;
+
+/** Runs `task` after every earlier task and before every later one. */
+export function runExclusively<T>(task: () => Promise<T>): Promise<T> {
+  const result = lastTask.then(task);
+  lastTask = result.catch(() => undefined);
+  return result;
+}
+
+function cancelDelay(writer: Writer): void {
+  clearTimeout(delayTimers.get(writer));
+  delayTimers.delete(writer);
+}
+
+function getRetainedPayloadIds(): string[] {
+  const queuedIds = [...queuedWriters].flatMap((writer) => [...findPayloadIds(writer.serialize())]);
+  return queuedIds.concat(...retainedPayloadIds.values());
+}
+
+/** Reports the first failure of a series, and retries until the writes succeed. */
+function handleOutcome(hasFailed: boolean): void {
+  clearTimeout(retryTimer);
+  if (hasFailed) retryTimer = setTimeout(() => void startWrites(), RETRY_DELAY_MS);
+  if (hasFailed && !isFailing) {
+    showErrorToast("Your latest changes could not be saved. Quoin will keep trying.");
+  }
+  isFailing = hasFailed;
+}
+
+async function writeQueuedDocuments(): Promise<void> {
+  let hasFailed = false;
+  // One failing document must not hold back the others, whose writes may free space.
+  for (const writer of [...queuedWriters]) {
+    queuedWriters.delete(writer);
+    try {
+      await writer.write();
+    } catch {
+      queuedWriters.add(writer);
+      hasFailed = true;
+    }
+  }
+  try {
+    if (finishWrites && !hasFailed) {
+      await finishWrites();
+      finishWrites = null;
+    }
+    await removeOrphanPayloads(getRetainedPayloadIds());
+  } catch {
+    hasFailed = true;
+  }
+  handleOutcome(hasFailed);
+}
+
+function startWrites(): Promise<void> {
+  return runExclusively(writeQueuedDocuments);
+}
+
+/** Queues `writer` now, or once `delayMs` has passed without another call for it. */
+export function queueWrite(writer: Writer, delayMs = 0): void {
+  cancelDelay(writer);
+  if (delayMs > 0) {
+    delayTimers.set(
+      writer,
+      setTimeout(() => queueWrite(writer), delayMs),
+    );
+  } else {
+    queuedWriters.add(writer);
+    void startWrites();
+  }
+}
+
+/** Runs `task` once, as soon as every queued document has been written. */
+export function queueAfterWrites(task: () => Promise<void>): void {
+  finishWrites = task;
+}
+
+/** Keeps the payloads that the JSON `text` refers to, until the next call for `owner`. */
+export function retainPayloads(owner: string, text: string): void {
+  retainedPayloadIds.set(owner, [...findPayloadIds(text)]);
+}
+
+/** Attempts every queued, delayed and failed write now. Never rejects. */
+export function flushWrites(): Promise<void> {
+  for (const writer of [...delayTimers.keys()]) {
+    cancelDelay(writer);
+    queuedWriters.add(writer);
+  }
+  return startWrites();
+}
+
+/** Drops every write that has not happened, as the end of the process does. */
+export function resetWriteQueue(): void {
+  [...delayTimers.keys()].forEach(cancelDelay);
+  queuedWriters.clear();
+  retainedPayloadIds.clear();
+  finishWrites = null;
+  handleOutcome(false);
+}
