@@ -120,7 +120,7 @@ function closeGroup(stacks: Stacks): void {
 }
 
 /** In ALG mode, ^ is right-associative and the other operators are left-associative. */
-export function isAppliedBefore(
+function isAppliedBefore(
   earlier: BinaryOperator,
   later: BinaryOperator,
   mode: EvaluationMode,
