@@ -1,6 +1,6 @@
-import type { ThemeColors } from "@/config/design-tokens";
+import type { ColorName } from "@/config/design-tokens";
 import type { NumberStyle, TextPart } from "@/config/number-styles";
-import type { NumberFormat } from "@/config/settings-types";
+import type { ChartOptions } from "@/shared/charts/chart-options";
 
 /** Plain text (never markup), a number with its style, or a sentence of both. */
 export type ReportText = TextPart | readonly TextPart[];
@@ -15,20 +15,13 @@ export interface ReportSection {
   readonly fields: readonly ReportField[];
 }
 
-export interface ReportChartOptions {
-  readonly width: number;
-  readonly height: number;
-  readonly colors: ThemeColors;
-  readonly numberFormat: NumberFormat;
-}
-
 export interface ReportChart {
   readonly title: string;
   /** In CSS pixels; a page is about 700 wide and 900 high. */
   readonly height: number;
-  readonly legend?: readonly { readonly label: string; readonly color: keyof ThemeColors }[];
+  readonly legend?: readonly { readonly label: string; readonly color: ColorName }[];
   /** Returns SVG markup, which is embedded unescaped. */
-  readonly renderSvg: (options: ReportChartOptions) => string;
+  readonly renderSvg: (options: ChartOptions) => string;
 }
 
 /**
