@@ -6,7 +6,7 @@ const MIN_LOG_RATE = -36;
 const MAX_LOG_RATE = 700;
 
 /** Bounds the time at a root of high multiplicity, where the function is flat over a wide range. */
-const MAX_SPLIT_COUNT = 2000;
+const MAX_SAMPLE_COUNT = 2000;
 
 /** A sample has a reliable sign when its value exceeds its rounding error by this factor. */
 const RELIABLE_SIGN_FACTOR = 4;
@@ -82,7 +82,7 @@ function isolateRoots(evaluate: Evaluate, initialSamples: readonly Sample[]): Sa
     const [lower, upper] = intervals[index];
     if (!mayHideRoot(lower, upper)) continue;
 
-    if (samples.length < MAX_SPLIT_COUNT && !isLinear(lower, upper)) {
+    if (samples.length < MAX_SAMPLE_COUNT && !isLinear(lower, upper)) {
       const middle = evaluate((lower.x + upper.x) / 2);
       samples.push(middle);
       intervals.push([lower, middle], [middle, upper]);
@@ -94,28 +94,34 @@ function isolateRoots(evaluate: Evaluate, initialSamples: readonly Sample[]): Sa
 }
 
 /**
- * Returns at most one root between each two consecutive samples with a reliable sign. Where the
- * samples between them are zero to within rounding error, the root may be a multiple one, and the
- * flattest of them locates it best.
+ * Picks the root among neighboring samples that are all zero to within rounding error. A rate of 0
+ * is exact, since the flows then sum to zero. Otherwise the flattest locates a multiple root best.
  */
+function selectRoot(zeroSamples: readonly Sample[]): number {
+  if (zeroSamples.some((sample) => sample.x === 0)) return 0;
+  return zeroSamples.reduce((flattest, sample) =>
+    Math.abs(sample.slope) < Math.abs(flattest.slope) ? sample : flattest,
+  ).x;
+}
+
+/** Returns at most one root between each two consecutive samples that have a reliable sign. */
 function collectRoots(evaluate: Evaluate, samples: readonly Sample[]): number[] {
   const roots: number[] = [];
   let lower = samples[0];
-  let flattestZero: Sample | null = null;
+  let zeroSamples: Sample[] = [];
 
   for (const sample of samples) {
     const errorMultiple = Math.abs(sample.value) / estimateRoundingError(sample);
-    if (errorMultiple > RELIABLE_SIGN_FACTOR) {
-      if (flattestZero) roots.push(flattestZero.x);
-      else if (lower.value * sample.value < 0)
-        roots.push(findBracketedRoot(evaluate, lower, sample));
-      lower = sample;
-      flattestZero = null;
-    } else if (errorMultiple <= 1) {
-      if (!flattestZero || Math.abs(sample.slope) < Math.abs(flattestZero.slope)) {
-        flattestZero = sample;
-      }
+    if (errorMultiple <= 1) zeroSamples.push(sample);
+    if (errorMultiple <= RELIABLE_SIGN_FACTOR) continue;
+
+    if (zeroSamples.length > 0) {
+      roots.push(selectRoot(zeroSamples));
+    } else if (lower.value * sample.value < 0) {
+      roots.push(findBracketedRoot(evaluate, lower, sample));
     }
+    lower = sample;
+    zeroSamples = [];
   }
   return roots;
 }

@@ -57,6 +57,12 @@ function calculateAnchoredValue(runs: readonly FlowRun[], x: number): AnchoredVa
   return { value, anchorPeriod, duration: anchorPeriod + (isForward ? meanOffset : -meanOffset) };
 }
 
+/** Returns ln |PV| of `runs`, which have one sign and are in period order, at the log rate `x`. */
+export function calculateLogPresentValue(runs: readonly FlowRun[], x: number): number {
+  const { value, anchorPeriod } = calculateAnchoredValue(runs, x);
+  return Math.log(Math.abs(value)) - x * anchorPeriod;
+}
+
 /**
  * Samples f(x) = ln(PV of inflows / PV of outflows) at the log rate x = ln(1 + r). f has the sign
  * and the roots of the net present value, is nearly linear, and is finite where that overflows.

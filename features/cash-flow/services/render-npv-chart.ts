@@ -1,0 +1,102 @@
+import { type CartesianFrame, createCartesianFrame } from "@/shared/charts/cartesian-frame";
+import type { ChartOptions } from "@/shared/charts/chart-options";
+import {
+  LABEL_FONT_SIZE,
+  measureSvgText,
+  renderSvgDocument,
+  renderSvgElement,
+  renderSvgText,
+  roundCoordinate,
+} from "@/shared/charts/svg";
+import { formatValue } from "@/shared/format/format-number";
+
+import type { NpvProfile } from "./build-npv-profile";
+
+const MARKER_RADIUS = 5;
+const LABEL_OFFSET = 7;
+const MAX_LABEL_DECIMALS = 2;
+
+function renderCurve(profile: NpvProfile, frame: CartesianFrame, options: ChartOptions): string {
+  const [minNpv, maxNpv] = frame.yDomain;
+  const coordinates = profile.points
+    .filter(({ npv }) => npv >= minNpv && npv <= maxNpv)
+    .map(
+      ({ ratePercent, npv }) =>
+        `${roundCoordinate(frame.scaleX(ratePercent))},${roundCoordinate(frame.scaleY(npv))}`,
+    );
+  return renderSvgElement("polyline", {
+    points: coordinates.join(" "),
+    fill: "none",
+    stroke: options.colors.primary,
+    "stroke-width": 2.5,
+    "stroke-linejoin": "round",
+    "stroke-linecap": "round",
+  });
+}
+
+function renderMarker(x: number, y: number, fill: string, { colors }: ChartOptions): string {
+  return renderSvgElement("circle", {
+    cx: x,
+    cy: y,
+    r: MARKER_RADIUS,
+    fill,
+    stroke: colors.surface,
+    "stroke-width": 1.5,
+  });
+}
+
+/**
+ * Labels each IRR to the right of its marker, on the side of the zero line that the curve leaves
+ * free. A label that would touch the previous one on its side is left out.
+ */
+function renderIrrLabels(
+  profile: NpvProfile,
+  frame: CartesianFrame,
+  { width, colors, numberFormat }: ChartOptions,
+): string[] {
+  const format = { ...numberFormat, decimals: Math.min(numberFormat.decimals, MAX_LABEL_DECIMALS) };
+  const zeroY = frame.scaleY(0);
+  const occupiedUntilX = { above: 0, below: 0 };
+
+  return profile.irrPercents.flatMap((irrPercent) => {
+    const label = formatValue(irrPercent, "percent", format);
+    const labelWidth = measureSvgText(label);
+    const nextNpv = profile.points.find((point) => point.ratePercent > irrPercent)?.npv ?? 0;
+    const hasRoomAbove = zeroY >= LABEL_OFFSET + LABEL_FONT_SIZE;
+    const hasRoomBelow = zeroY + LABEL_OFFSET + LABEL_FONT_SIZE <= frame.plotArea.bottom;
+    const side = hasRoomAbove && (nextNpv <= 0 || !hasRoomBelow) ? "above" : "below";
+
+    const x = Math.min(frame.scaleX(irrPercent) + LABEL_OFFSET, width - labelWidth);
+    if (x < occupiedUntilX[side]) return [];
+    occupiedUntilX[side] = x + labelWidth + LABEL_OFFSET;
+
+    const y = side === "above" ? zeroY - LABEL_OFFSET : zeroY + LABEL_OFFSET + LABEL_FONT_SIZE;
+    return renderSvgText(label, { x, y, color: colors.accentText });
+  });
+}
+
+/** Draws NPV against the rate, with a marker at the discount rate and at each IRR. */
+export function renderNpvChart(profile: NpvProfile, options: ChartOptions): string {
+  const { colors } = options;
+  const frame = createCartesianFrame(
+    {
+      x: { extent: profile.rateExtent, isExtentExact: true, labelSuffix: "%" },
+      y: { extent: profile.npvExtent },
+    },
+    options,
+  );
+  const { scaleX, scaleY } = frame;
+  const discountPoints = profile.discountPoint ? [profile.discountPoint] : [];
+
+  return renderSvgDocument(options, [
+    frame.markup,
+    renderCurve(profile, frame, options),
+    ...discountPoints.map(({ ratePercent, npv }) =>
+      renderMarker(scaleX(ratePercent), scaleY(npv), colors.primary, options),
+    ),
+    ...profile.irrPercents.map((irrPercent) =>
+      renderMarker(scaleX(irrPercent), scaleY(0), colors.accentFill, options),
+    ),
+    ...renderIrrLabels(profile, frame, options),
+  ]);
+}
