@@ -4,17 +4,18 @@ import { formatFractionalInches } from "./format-imperial";
 import { convertUnit } from "./length-units";
 import type { ScaleDefinition } from "./scale-definition";
 
-const RATIO_SIGNIFICANT_DIGITS = 6;
+const DISPLAY_DIGIT_COUNT = 6;
 
 /** Drafters do not group the digits of a scale: 1:1250. */
 function toNumberPart(value: number): TextPart {
-  return Number.isSafeInteger(value) ? String(value) : { value, style: "plain" };
+  if (Number.isSafeInteger(value)) return String(value);
+  const rounded = Number(value.toPrecision(DISPLAY_DIGIT_COUNT));
+  return Number.isSafeInteger(rounded) ? String(rounded) : { value: rounded, style: "plain" };
 }
 
 /** Returns "1:50", or "2:1" for a drawing that is larger than the object. */
 export function describeRatio(ratio: number): TextPart[] {
-  const largerSide = Number(Math.max(ratio, 1 / ratio).toPrecision(RATIO_SIGNIFICANT_DIGITS));
-  return ratio >= 1 ? ["1:", toNumberPart(largerSide)] : [toNumberPart(largerSide), ":1"];
+  return ratio >= 1 ? ["1:", toNumberPart(ratio)] : [toNumberPart(1 / ratio), ":1"];
 }
 
 function describeInches(inches: number): TextPart[] {

@@ -45,15 +45,3 @@ export function isEngineeringScale(scale: ScaleDefinition): boolean {
     scale.realLen > 1
   );
 }
-
-/** Compares the definitions as written: 1:48 differs from 1/4" = 1'-0". */
-export function areScalesEqual(first: ScaleDefinition, second: ScaleDefinition): boolean {
-  if (first.kind === "ratio") return second.kind === "ratio" && first.ratio === second.ratio;
-  return (
-    second.kind === "unitPair" &&
-    first.drawLen === second.drawLen &&
-    first.drawUnit === second.drawUnit &&
-    first.realLen === second.realLen &&
-    first.realUnit === second.realUnit
-  );
-}
