@@ -36,7 +36,7 @@ export function getPreviewWidth(paper: Paper): number {
 export function createStylesheet(paper: Paper): string {
   const { width, height } = getContentSize(paper);
   const colors = LIGHT_COLORS;
-  const rule = `0 1px 0 ${colors.outline}`;
+  const rule = `1px solid ${colors.outline}`;
   return `
 @page { size: ${paper.width}pt ${paper.height}pt; margin: ${paper.margin}pt; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -46,7 +46,7 @@ body { font: ${METRICS.fontSize}px/${METRICS.lineHeight}px "Helvetica Neue", Rob
 .page + .page { page-break-before: always; }
 .muted { color: ${colors.textSecondary}; }
 .line { display: flex; justify-content: space-between; align-items: center; }
-header { padding-bottom: ${METRICS.headerPadding}px; box-shadow: inset 0 -2px 0 ${colors.primary}; }
+header { padding-bottom: ${METRICS.headerPadding - 2}px; border-bottom: 2px solid ${colors.primary}; }
 h1 { font-size: ${METRICS.titleFontSize}px; line-height: ${METRICS.titleLineHeight}px; }
 .brand { flex: none; text-align: right; color: ${colors.textSecondary}; }
 .brand b { color: ${colors.primary}; letter-spacing: 0.18em; margin-right: 8px; }
@@ -56,11 +56,11 @@ h1 { font-size: ${METRICS.titleFontSize}px; line-height: ${METRICS.titleLineHeig
 .block, table { margin-top: ${METRICS.blockGap}px; }
 h2 { font-size: 10px; line-height: ${METRICS.headingHeight}px; letter-spacing: 0.08em; text-transform: uppercase; color: ${colors.primary}; }
 .fields { display: grid; grid-template-columns: 1fr 1fr; grid-auto-flow: column; column-gap: ${METRICS.columnGap}px; }
-.fields div { display: flex; justify-content: space-between; padding: ${METRICS.rowPadding}px 0; box-shadow: ${rule}; }
+.fields div { display: flex; justify-content: space-between; padding: ${METRICS.rowPadding}px 0 ${METRICS.rowPadding - 1}px; border-bottom: ${rule}; }
 .fields b { text-align: right; }
 .legend i { display: inline-block; width: 8px; height: 8px; margin: 0 5px 0 14px; border-radius: 2px; }
 svg { display: block; }
-table { width: 100%; table-layout: fixed; border-spacing: 0; box-shadow: ${rule}; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; border-bottom: ${rule}; }
 th, td { padding: ${METRICS.rowPadding}px ${CELL_PADDING_EM}em; line-height: ${METRICS.lineHeight}px; text-align: right; white-space: nowrap; vertical-align: top; }
 th { padding-top: 0; padding-bottom: 0; line-height: ${METRICS.tableHeaderHeight}px; color: ${colors.resultText}; background: ${colors.resultGradientEnd}; }
 tbody tr:nth-child(even) { background: ${colors.background}; }

@@ -1,0 +1,126 @@
+import type { TextPart } from "@/config/number-styles";
+import type { Report, ReportColumn, ReportField, ReportTable } from "@/shared/reports/report";
+import { formatReportDate } from "@/shared/reports/report-text";
+
+import type { Amortization, LoanInputs } from "./amortize-loan";
+import {
+  describeDuration,
+  describeLoan,
+  describeSavings,
+  listScheduleNotes,
+  ROUNDING_DESCRIPTIONS,
+  toAmount,
+} from "./describe-amortization";
+import {
+  getPaymentSplit,
+  PAYMENT_SPLIT_LEGEND,
+  renderPaymentSplitChart,
+} from "./payment-split-chart";
+
+export type ScheduleView = "payment" | "year";
+
+const CHART_HEIGHT = 120;
+const AMOUNT_COLUMNS: readonly ReportColumn[] = ["Payment", "Interest", "Principal", "Balance"].map(
+  (header) => ({ header, style: "amount" }),
+);
+
+function toPlain(value: number): TextPart {
+  return { value, style: "plain" };
+}
+
+function listLoanFields({ inputs, schedule, calendar }: Amortization): ReportField[] {
+  const { paymentsPerYear, compounding = paymentsPerYear, balloon } = inputs;
+  const rowCount = schedule.rows.length;
+  const fields: ReportField[] = [
+    { label: "Annual rate", value: { value: inputs.annualRatePercent, style: "plainPercent" } },
+    { label: "Number of payments", value: toPlain(rowCount) },
+    { label: "Term", value: describeDuration(rowCount, paymentsPerYear) },
+    { label: "Payments per year", value: toPlain(paymentsPerYear) },
+    {
+      label: "Compounding per year",
+      value: compounding === "continuous" ? "Continuous" : toPlain(compounding),
+    },
+    {
+      label: "Payments are due",
+      value:
+        inputs.paymentTiming === "begin" ? "At the start of a period" : "At the end of a period",
+    },
+  ];
+  if (balloon) fields.push({ label: "Balloon", value: toAmount(balloon) });
+  if (calendar) {
+    fields.push(
+      { label: "First payment", value: formatReportDate(calendar.getTime(1)) },
+      { label: "Last payment", value: formatReportDate(calendar.getTime(rowCount)) },
+    );
+  }
+  return fields;
+}
+
+function listExtraFields(inputs: LoanInputs): ReportField[] {
+  const { extraPayment, extraStartPeriod = 1, oneOffPayments = [] } = inputs;
+  const fields = oneOffPayments.map(({ period, amount }) => ({
+    label: `Once, with payment ${period}`,
+    value: toAmount(amount),
+  }));
+  if (!extraPayment) return fields;
+  return [
+    { label: `From payment ${extraStartPeriod} on`, value: toAmount(extraPayment) },
+    ...fields,
+  ];
+}
+
+function buildPaymentTable({ schedule, calendar }: Amortization): ReportTable {
+  const dateColumns: ReportColumn[] = calendar ? [{ header: "Date", style: "date" }] : [];
+  return {
+    columns: [{ header: "No.", style: "label" }, ...dateColumns, ...AMOUNT_COLUMNS],
+    rows: schedule.rows.map(({ period, payment, interest, principal, balance }) =>
+      calendar
+        ? [`${period}`, calendar.getTime(period), payment, interest, principal, balance]
+        : [`${period}`, payment, interest, principal, balance],
+    ),
+  };
+}
+
+function buildYearTable({ yearRows }: Amortization): ReportTable {
+  return {
+    columns: [{ header: "Year", style: "label" }, ...AMOUNT_COLUMNS],
+    rows: yearRows.map((row) => [
+      `${row.year}`,
+      row.payment,
+      row.interest,
+      row.principal,
+      row.balance,
+    ]),
+  };
+}
+
+export function buildAmortizationReport(amortization: Amortization, view: ScheduleView): Report {
+  const { inputs, schedule, savings } = amortization;
+  const split = getPaymentSplit(amortization);
+  return {
+    title: view === "year" ? "Amortization by year" : "Amortization schedule",
+    subtitle: describeLoan(amortization),
+    totals: [
+      { label: "Loan amount", value: toAmount(inputs.loanAmount) },
+      { label: "Regular payment", value: toAmount(schedule.payment) },
+      { label: "Total interest", value: toAmount(schedule.totalInterest) },
+      { label: "Total paid", value: toAmount(schedule.totalPaid) },
+    ],
+    sections: [
+      { title: "Loan terms", fields: listLoanFields(amortization) },
+      ...(savings ? [{ title: "Extra payments", fields: listExtraFields(inputs) }] : []),
+    ],
+    notes: [
+      ...(savings ? [describeSavings(savings, inputs.paymentsPerYear)] : []),
+      ...listScheduleNotes(amortization).map((note) => note.parts),
+      ROUNDING_DESCRIPTIONS[inputs.roundingMode],
+    ],
+    chart: {
+      title: split.title,
+      height: CHART_HEIGHT,
+      legend: PAYMENT_SPLIT_LEGEND,
+      renderSvg: (options) => renderPaymentSplitChart(split, options),
+    },
+    table: view === "year" ? buildYearTable(amortization) : buildPaymentTable(amortization),
+  };
+}

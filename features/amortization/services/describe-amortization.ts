@@ -1,0 +1,149 @@
+import type { StyledNumber, TextPart } from "@/config/number-styles";
+import { roundHalfAwayFromZero } from "@/shared/math/rounding";
+
+import type { Amortization, Savings } from "./amortize-loan";
+import type { RoundingMode } from "./schedule-types";
+
+export interface ScheduleNote {
+  readonly tone: "info" | "warning";
+  readonly parts: readonly TextPart[];
+}
+
+const HALF_CENT = 0.005;
+/** A final payment above this multiple of the regular one gets a warning. */
+const LARGE_FINAL_PAYMENT_RATIO = 1.5;
+
+export const ROUNDING_DESCRIPTIONS: Readonly<Record<RoundingMode, string>> = {
+  none: "Full precision: amounts are rounded only for display, so a row can differ by a cent.",
+  cents: "Rounded to cents, as lenders bill: every row adds up, and the last takes the difference.",
+};
+
+export function toAmount(value: number): StyledNumber {
+  return { value, style: "amount" };
+}
+
+export function describeCount(count: number, noun: string): TextPart[] {
+  return [{ value: count, style: "plain" }, count === 1 ? ` ${noun}` : ` ${noun}s`];
+}
+
+/** Returns the time that `periodCount` periods take, to the nearest month: "9 years 2 months". */
+export function describeDuration(periodCount: number, paymentsPerYear: number): TextPart[] {
+  const totalMonths = Math.round((12 * periodCount) / paymentsPerYear);
+  const years = Math.floor(totalMonths / 12);
+  const months = totalMonths % 12;
+  if (totalMonths === 0) return ["under a month"];
+  if (years === 0) return describeCount(months, "month");
+  if (months === 0) return describeCount(years, "year");
+  return [...describeCount(years, "year"), " ", ...describeCount(months, "month")];
+}
+
+export function describeSavings(savings: Savings, paymentsPerYear: number): TextPart[] {
+  const interestParts =
+    savings.interest < 0
+      ? ["Extra payments forgo ", toAmount(-savings.interest), " of negative interest"]
+      : ["Extra payments save ", toAmount(savings.interest), " of interest"];
+  if (savings.periodCount === 0) return [...interestParts, "."];
+  return [
+    ...interestParts,
+    " and end the loan ",
+    ...describeDuration(savings.periodCount, paymentsPerYear),
+    " sooner.",
+  ];
+}
+
+function describeShortfall({ schedule }: Amortization): ScheduleNote | null {
+  const shortRow = schedule.rows.find((row) => row.principal <= -HALF_CENT);
+  if (!shortRow) return null;
+  return {
+    tone: "warning",
+    parts: [
+      "The payment does not cover the interest of ",
+      toAmount(shortRow.interest),
+      ", so the balance grows.",
+    ],
+  };
+}
+
+function describeEnding({ inputs, schedule, savings }: Amortization): ScheduleNote | null {
+  const { rows, payment, termRowCount } = schedule;
+  const finalPayment = rows[rows.length - 1].payment;
+  const finalAmount = toAmount(finalPayment);
+
+  if (rows.length < termRowCount) {
+    const cause = savings ? "The loan is repaid after " : "This payment repays the loan after ";
+    const count = { value: rows.length, style: "plain" } as const;
+    const term = describeCount(termRowCount, "payment");
+    return {
+      tone: "info",
+      parts: [cause, count, " of ", ...term, ". The last is ", finalAmount, "."],
+    };
+  }
+  if (inputs.balloon) {
+    return { tone: "info", parts: ["The final payment, with the balloon, is ", finalAmount, "."] };
+  }
+  if (finalPayment > LARGE_FINAL_PAYMENT_RATIO * (payment + (inputs.extraPayment ?? 0))) {
+    return { tone: "warning", parts: ["A large final payment of ", finalAmount, " is left."] };
+  }
+  if (Math.abs(finalPayment - payment) < HALF_CENT) return null;
+  return { tone: "info", parts: ["The final payment is ", finalAmount, "."] };
+}
+
+function describeUnusedExtras({ inputs, schedule }: Amortization): ScheduleNote | null {
+  const { extraPayment, extraStartPeriod = 1, oneOffPayments = [] } = inputs;
+  const periods = oneOffPayments.map(({ period }) => period);
+  if (extraPayment) periods.push(extraStartPeriod);
+  const unusedPeriod = periods.find((period) => period > schedule.rows.length);
+  if (unusedPeriod === undefined) return null;
+  return {
+    tone: "warning",
+    parts: [
+      "The extra at payment ",
+      { value: unusedPeriod, style: "plain" },
+      " is not used: the loan ends before it.",
+    ],
+  };
+}
+
+function describeTiming({ inputs }: Amortization): ScheduleNote | null {
+  if (inputs.paymentTiming === "end") return null;
+  return {
+    tone: "info",
+    parts: [
+      "In Begin mode the first payment is made on the day of the loan, so it has no interest.",
+    ],
+  };
+}
+
+function describeMissingDates({ inputs, calendar }: Amortization): ScheduleNote | null {
+  if (!inputs.firstPaymentDate || calendar) return null;
+  return {
+    tone: "info",
+    parts: [
+      "No dates are shown: ",
+      ...describeCount(inputs.paymentsPerYear, "payment"),
+      " a year do not fall on regular calendar days.",
+    ],
+  };
+}
+
+/** Returns the facts about a schedule that its figures alone would not make obvious. */
+export function listScheduleNotes(amortization: Amortization): ScheduleNote[] {
+  return [
+    describeShortfall(amortization),
+    describeEnding(amortization),
+    describeUnusedExtras(amortization),
+    describeTiming(amortization),
+    describeMissingDates(amortization),
+  ].filter((note) => note !== null);
+}
+
+/** Returns the loan in one line: "200,000 · 6% · 360 payments". */
+export function describeLoan({ inputs, schedule }: Amortization): TextPart[] {
+  return [
+    { value: roundHalfAwayFromZero(inputs.loanAmount, 2), style: "plain" },
+    " · ",
+    { value: roundHalfAwayFromZero(inputs.annualRatePercent, 4), style: "plainPercent" },
+    " · ",
+    ...describeCount(schedule.rows.length, "payment"),
+  ];
+}
