@@ -30,10 +30,12 @@ function formatHex(word: number): string {
  */
 export function hashText(text: string): string {
   const { imul } = Math;
-  let high = 0xdeadbeef;
+  const { length } = text;
+  let high = length;
   let low = 0x41c6ce57;
-  for (let index = 0, length = text.length; index < length; index++) {
-    low = imul(low ^ text.charCodeAt(index), 0x9e3779b1);
+  // Two code units a step. Past the end `charCodeAt` is NaN, which shifts to 0.
+  for (let index = 0; index < length; index += 2) {
+    low = imul(low ^ text.charCodeAt(index) ^ (text.charCodeAt(index + 1) << 16), 0x9e3779b1);
     low ^= low >>> 15;
     high = ((high << 5) - high + low) | 0;
   }

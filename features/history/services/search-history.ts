@@ -1,0 +1,86 @@
+import type { NumberFormat } from "@/config/settings-types";
+import { roundHalfAwayFromZero } from "@/shared/math/rounding";
+import type { HistoryEntry } from "@/stores/history-store";
+
+import { type HistoryFilter, TOOL_DETAILS } from "./tool-details";
+
+/** A query word read as a number, without its sign. */
+interface TypedNumber {
+  readonly value: number;
+  readonly decimals: number;
+}
+
+const NUMERIC_WORD = /^[-−+($€£]*([\d.,]*\d[\d.,]*)[%)]*$/;
+const CENT_DECIMALS = 2;
+
+function readNumber(digits: string, decimalMark: string): TypedNumber {
+  const [integer, fraction = ""] = digits.split(decimalMark).map((part) => part.replace(/\D/g, ""));
+  return { value: Number(`0${integer}.${fraction}`), decimals: fraction.length };
+}
+
+/**
+ * Returns the possible readings of `word`. A search word is often half typed ("1,19" on the way to
+ * "1,199"), so a word with only the other separator is read both as grouped and as a decimal.
+ */
+function readNumbers(word: string, { separator }: NumberFormat): TypedNumber[] {
+  const digits = NUMERIC_WORD.exec(word)?.[1];
+  if (digits === undefined) return [];
+  const [decimalMark, groupMark] = separator === "period" ? [".", ","] : [",", "."];
+  const isAmbiguous = digits.includes(groupMark) && !digits.includes(decimalMark);
+  const marks = isAmbiguous ? [decimalMark, groupMark] : [decimalMark];
+  return marks.map((mark) => readNumber(digits, mark));
+}
+
+/** Returns a test of whether a magnitude starts with the typed digits, or rounds to them. */
+function createNumberTest(
+  { value, decimals }: TypedNumber,
+  format: NumberFormat,
+): (magnitude: number) => boolean {
+  const step = 10 ** -decimals;
+  const upperBound = roundHalfAwayFromZero(value + step, decimals);
+  const isIntegerPrefix = decimals === 0 && value > 0;
+  const acceptsRounding = decimals >= Math.min(format.decimals, CENT_DECIMALS);
+
+  return (magnitude) => {
+    if (magnitude < value) {
+      const isAdjacent = acceptsRounding && value - magnitude < step;
+      return isAdjacent && roundHalfAwayFromZero(magnitude, decimals) === value;
+    }
+    let leadingDigits = magnitude;
+    while (isIntegerPrefix && leadingDigits >= upperBound) leadingDigits /= 10;
+    return leadingDigits >= value && leadingDigits < upperBound;
+  };
+}
+
+function createWordTest(word: string, format: NumberFormat): (entry: HistoryEntry) => boolean {
+  const pattern = new RegExp(word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i");
+  const numberTests = readNumbers(word, format).map((typed) => createNumberTest(typed, format));
+  const matchingTools = Object.entries(TOOL_DETAILS)
+    .filter(([, { label, keywords }]) => pattern.test(`${label} ${keywords}`))
+    .map(([tool]) => tool);
+
+  return ({ tool, summary, summaryParts }) =>
+    matchingTools.includes(tool) ||
+    pattern.test(summary) ||
+    numberTests.some((isMatch) =>
+      summaryParts.some((part) => typeof part !== "string" && isMatch(Math.abs(part.value))),
+    );
+}
+
+/**
+ * Returns the entries of `filter` that match every word of `query`: in the tool's name, in the
+ * summary, or as a number. Numbers are compared by value, so no entry has to be formatted.
+ */
+export function searchHistory(
+  entries: readonly HistoryEntry[],
+  { query, filter }: { readonly query: string; readonly filter: HistoryFilter },
+  format: NumberFormat,
+): readonly HistoryEntry[] {
+  const words = query.split(/\s+/).filter((word) => word !== "");
+  return words
+    .map((word) => createWordTest(word, format))
+    .reduce(
+      (matches, isMatch) => matches.filter(isMatch),
+      filter === "All" ? entries : entries.filter(({ tool }) => TOOL_DETAILS[tool].tab === filter),
+    );
+}
