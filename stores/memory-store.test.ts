@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { loadCollections } from "@/core/storage/load-collections";
 import { installStorageDouble } from "@/tests/support/storage-double";
+import { writeStorageFixture } from "@/tests/support/storage-fixtures";
 
 import { getMemoryValue, memoryCollection, setMemoryValue } from "./memory-store";
 
@@ -31,4 +32,12 @@ test("clearing a register leaves the others, zero included", () => {
   setMemoryValue(3, null);
 
   expect([getMemoryValue(1), getMemoryValue(3)]).toEqual([0, null]);
+});
+
+test("the version 1 fixture opens", async () => {
+  await writeStorageFixture("memory", 1);
+
+  await loadCollections([memoryCollection]);
+
+  expect([getMemoryValue(3), getMemoryValue(9)]).toEqual([42, -1.5e-20]);
 });

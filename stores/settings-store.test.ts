@@ -2,6 +2,7 @@ import { getLocales, type Locale } from "expo-localization";
 
 import { loadCollections } from "@/core/storage/load-collections";
 import { installStorageDouble } from "@/tests/support/storage-double";
+import { writeStorageFixture } from "@/tests/support/storage-fixtures";
 
 import { getSettings, settingsCollection } from "./settings-store";
 
@@ -29,4 +30,12 @@ test("the default separator is the device's", async () => {
   await loadCollections([settingsCollection]);
 
   expect(getSettings().separator).toBe("comma");
+});
+
+test("the version 1 fixture opens", async () => {
+  await writeStorageFixture("settings", 1);
+
+  await loadCollections([settingsCollection]);
+
+  expect(getSettings()).toMatchObject({ decimals: 4, separator: "comma", evalMode: "ALG" });
 });

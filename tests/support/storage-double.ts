@@ -23,8 +23,12 @@ export function getDocumentKey(name: string): string {
   return `quoin/document/${name}`;
 }
 
+export function getPayloadKey(id: string): string {
+  return `quoin/payload/${id}`;
+}
+
 export function isPayloadKey(key: string): boolean {
-  return key.startsWith("quoin/payload/");
+  return key.startsWith(getPayloadKey(""));
 }
 
 /**
