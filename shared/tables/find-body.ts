@@ -1,0 +1,69 @@
+import { getCellKind, isNumberCell, isValueCell } from "./cell-kind";
+import type { TableColumn, TableRow } from "./table";
+
+/** Column contents are judged by this many rows at the end, where no title interferes. */
+const SAMPLE_ROW_COUNT = 50;
+const TRAILING_VALUE = /(?:^| )(?!(?:19|20)\d\d$)-?\d[\d.,]*$/;
+const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|mean|average|summe|gesamt):?$/i;
+
+export function getColumnIndexes(rows: readonly TableRow[]): number[] {
+  const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  return Array.from({ length: columnCount }, (_, index) => index);
+}
+
+export function getColumnContent(rows: readonly TableRow[], index: number): TableColumn["content"] {
+  const kinds = rows
+    .filter((row) => row.cells[index])
+    .slice(-SAMPLE_ROW_COUNT)
+    .map((row) => getCellKind(row.cells[index]));
+  if (kinds.length === 0) return "empty";
+  if (2 * kinds.filter((kind) => kind === "text").length <= kinds.length) return "numbers";
+  return kinds.includes("number") ? "mostlyText" : "text";
+}
+
+/** Whether `row`, which precedes the data, is an incomplete or mistyped part of it. */
+function isDamagedDataRow(
+  row: TableRow,
+  rowAbove: TableRow | undefined,
+  valueColumns: readonly number[],
+): boolean {
+  const cells = valueColumns.map((index) => row.cells[index] ?? "");
+  const kinds = cells.map(getCellKind);
+  if (kinds.includes("number")) return true;
+  if (!kinds.includes("text")) return kinds.includes("invalid");
+  // "about 12" directly under a header is a value. "Q1" and "Sales 2026" are names.
+  const isUnderHeader =
+    rowAbove?.lineNumber === row.lineNumber - 1 &&
+    valueColumns.every((index) => rowAbove.cells[index]);
+  return isUnderHeader && cells.some((cell) => TRAILING_VALUE.test(cell));
+}
+
+/**
+ * Returns the index of the first data row, or −1. The rows above it are titles and the header, and
+ * may hold numbers of their own ("Year, 2024"). A row with an unreadable value counts as data, so
+ * that it is reported and not taken for a header.
+ */
+export function findFirstDataRow(rows: readonly TableRow[]): number {
+  const firstValueIndex = rows.findIndex((row) => row.cells.some(isValueCell));
+  if (firstValueIndex === -1) return -1;
+
+  const sample = rows.slice(-SAMPLE_ROW_COUNT).filter((row) => row.cells.some(isValueCell));
+  const valueColumns = getColumnIndexes(sample.slice(-2)).filter(
+    (index) => getColumnContent(sample, index) === "numbers",
+  );
+  const countValues = (row: TableRow): number =>
+    valueColumns.filter((index) => isValueCell(row.cells[index])).length;
+  const startsWithNumber = ({ cells }: TableRow): boolean =>
+    isNumberCell(cells[0]) && cells.slice(1).some(Boolean);
+
+  let index = rows.findIndex(
+    (row) => startsWithNumber(row) || countValues(row) >= Math.min(2, valueColumns.length || 1),
+  );
+  if (index === -1) return firstValueIndex;
+  while (index > 0 && isDamagedDataRow(rows[index - 1], rows[index - 2], valueColumns)) index -= 1;
+  return index;
+}
+
+export function isTotalRow(row: TableRow): boolean {
+  return TOTAL_LABEL.test(row.cells.find(Boolean) ?? "");
+}
