@@ -1,0 +1,72 @@
+import { addWithoutResidue } from "@/shared/math/rounding";
+
+import { calculateMoments } from "./calculate-moments";
+import { calculateQuantiles } from "./calculate-quantiles";
+import type { DataPoint, Variable } from "./data-point";
+import { toWeightedSample } from "./weighted-sample";
+
+/** A value is null where it is undefined: the spread for n < 2, and all but the sums for n = 0. */
+export interface SummaryStatistics {
+  readonly sampleSize: number;
+  readonly sum: number;
+  readonly sumOfSquares: number;
+  readonly mean: number | null;
+  readonly sampleStandardDeviation: number | null;
+  readonly populationStandardDeviation: number | null;
+  readonly sampleVariance: number | null;
+  readonly populationVariance: number | null;
+  readonly min: number | null;
+  readonly firstQuartile: number | null;
+  readonly median: number | null;
+  readonly thirdQuartile: number | null;
+  readonly max: number | null;
+  readonly range: number | null;
+}
+
+const EMPTY_SUMMARY: SummaryStatistics = {
+  sampleSize: 0,
+  sum: 0,
+  sumOfSquares: 0,
+  mean: null,
+  sampleStandardDeviation: null,
+  populationStandardDeviation: null,
+  sampleVariance: null,
+  populationVariance: null,
+  min: null,
+  firstQuartile: null,
+  median: null,
+  thirdQuartile: null,
+  max: null,
+  range: null,
+};
+
+/** Summarizes one variable of `points`, each counted `freq` times. */
+export function calculateSummaryStatistics(
+  points: readonly DataPoint[],
+  variable: Variable = "x",
+): SummaryStatistics {
+  if (points.length === 0) return EMPTY_SUMMARY;
+
+  const sample = toWeightedSample(points, variable);
+  const moments = calculateMoments(sample);
+  const { sumOfSquaredDeviations, ...totals } = moments;
+  const { sampleSize, min, max } = totals;
+  const sampleVariance = sampleSize < 2 ? null : sumOfSquaredDeviations / (sampleSize - 1);
+  const populationVariance = sampleSize < 2 ? null : sumOfSquaredDeviations / sampleSize;
+  const [firstQuartile, median, thirdQuartile] = calculateQuantiles(
+    sample,
+    moments,
+    [0.25, 0.5, 0.75],
+  );
+  return {
+    ...totals,
+    sampleStandardDeviation: sampleVariance === null ? null : Math.sqrt(sampleVariance),
+    populationStandardDeviation: populationVariance === null ? null : Math.sqrt(populationVariance),
+    sampleVariance,
+    populationVariance,
+    firstQuartile,
+    median,
+    thirdQuartile,
+    range: addWithoutResidue(max, -min),
+  };
+}

@@ -1,0 +1,65 @@
+import { addWithoutResidue } from "@/shared/math/rounding";
+
+import { calculateCovariation } from "./calculate-covariation";
+import { calculateMoments } from "./calculate-moments";
+import type { DataPoint } from "./data-point";
+import { toWeightedSample } from "./weighted-sample";
+
+/** The least-squares line y = slope × x + intercept. */
+export interface LinearRegression {
+  readonly slope: number;
+  readonly intercept: number;
+  /** Null when y is constant. */
+  readonly correlationCoefficient: number | null;
+}
+
+/** A value above this fraction of the data's spread is never taken for round-off residue. */
+const MAX_RELATIVE_RESIDUE = 1e-6;
+
+function removeResidue(value: number, errorBound: number, spread: number): number {
+  return Math.abs(value) <= Math.min(errorBound, MAX_RELATIVE_RESIDUE * spread) ? 0 : value;
+}
+
+/**
+ * Fits y on x, each point counted `freq` times. Returns null when all x are equal. A slope or
+ * intercept within the round-off of the data is 0: (0.1, 0.3), (0.2, 0.6) has intercept 0.
+ */
+export function fitLinearRegression(points: readonly DataPoint[]): LinearRegression | null {
+  if (points.length < 2) return null;
+  const { sampleSize, meanX, meanY, sxx, syy, sxy } = calculateCovariation(points);
+  if (sxx <= 0) return null;
+  if (syy <= 0) return { slope: 0, intercept: meanY, correlationCoefficient: null };
+
+  const spreadX = Math.sqrt(sxx / sampleSize);
+  const spreadY = Math.sqrt(syy / sampleSize);
+  // Subtracting the mean magnifies the relative error of the values by mean / spread.
+  const magnification = Math.abs(meanX) / spreadX + Math.abs(meanY) / spreadY;
+  const summationError = 2 * Number.EPSILON * Math.sqrt(points.length);
+  const relativeError = summationError + 2 * Number.EPSILON * magnification;
+
+  const correlation = removeResidue(sxy / sampleSize / spreadX / spreadY, relativeError, 1);
+  const slope = correlation === 0 ? 0 : sxy / sxx;
+  const interceptError = relativeError * (Math.abs(meanY) + spreadY);
+  const isPerfectFit = Math.abs(correlation) >= 1 - summationError;
+  return {
+    slope,
+    intercept: removeResidue(meanY - slope * meanX, interceptError, spreadY),
+    correlationCoefficient: isPerfectFit ? Math.sign(correlation) : correlation,
+  };
+}
+
+/** Returns Σxy. */
+export function calculateSumOfProducts(points: readonly DataPoint[]): number {
+  const { values, frequencies } = toWeightedSample(points, "y");
+  const products = values.map((y, index) => y * points[index].x);
+  return calculateMoments({ values: products, frequencies }).sum;
+}
+
+export function forecastY({ slope, intercept }: LinearRegression, x: number): number {
+  return addWithoutResidue(slope * x, intercept);
+}
+
+/** Returns the x at which the line reaches `y`, or null for a horizontal line. */
+export function forecastX({ slope, intercept }: LinearRegression, y: number): number | null {
+  return slope === 0 ? null : addWithoutResidue(y, -intercept) / slope;
+}

@@ -1,0 +1,125 @@
+import { MAX_DATA_POINTS } from "@/config/limits";
+import type { Separator } from "@/config/settings-types";
+import { describeCell, readNumberColumn } from "@/shared/tables/read-number-column";
+import { readTable } from "@/shared/tables/read-table";
+import type { Table, TableChoices, TableColumn } from "@/shared/tables/table";
+import { catchTableError, TableError, type TableFailure } from "@/shared/tables/table-error";
+
+import { type ColumnKey, type DataRow, getValueError } from "./data-point";
+
+/** The index of the table column that each value is read from. */
+export interface ColumnMapping {
+  readonly x: number;
+  readonly y?: number;
+  readonly freq?: number;
+}
+
+export interface PointTableChoices extends TableChoices {
+  readonly mapping?: ColumnMapping;
+}
+
+export interface TableLayout {
+  /** The columns that hold numbers. */
+  readonly columns: readonly TableColumn[];
+  readonly mapping: ColumnMapping;
+  readonly assumptions: TableChoices;
+}
+
+export interface PointTable {
+  readonly points: readonly DataRow[];
+  readonly layout: TableLayout;
+  /** Sentences for the user about the lines and columns that were not read. */
+  readonly notes: readonly string[];
+}
+
+/** `layout` is present when only a cell failed, so that other columns can be chosen. */
+export type PointTableResult = PointTable | (TableFailure & { readonly layout?: TableLayout });
+
+const FREQUENCY_NAME = /^freq(?:uency)?$/i;
+
+function getDefaultMapping(columns: readonly TableColumn[]): ColumnMapping {
+  const findByName = (name: RegExp): number | undefined =>
+    columns.find((column) => name.test(column.name))?.index;
+  const x = findByName(/^x$/i);
+  const y = findByName(/^y$/i);
+  const freq = findByName(FREQUENCY_NAME);
+  if (x !== undefined && (y !== undefined || freq !== undefined)) return { x, y, freq };
+
+  // Data frames are saved with row numbers in a first column that has no name.
+  const hasRowNumbers =
+    columns.length > 2 && columns.every((column, index) => (column.name === "") === (index === 0));
+  const numberColumns = columns.filter((column) => column.content === "numbers");
+  const [first, second] = (numberColumns.length > 1 ? numberColumns : columns).slice(
+    hasRowNumbers ? 1 : 0,
+  );
+  const isFrequencyUnused = freq !== first.index && freq !== second?.index;
+  return { x: first.index, y: second?.index, freq: isFrequencyUnused ? freq : undefined };
+}
+
+function getLayout(table: Table, mapping: ColumnMapping | undefined): TableLayout {
+  const columns = table.columns.filter(
+    ({ content }) => content === "numbers" || content === "mostlyText",
+  );
+  if (columns.length === 0) {
+    throw new TableError(`No column from line ${table.rows[0].lineNumber} on holds numbers.`);
+  }
+  return {
+    columns,
+    mapping: mapping ?? getDefaultMapping(columns),
+    assumptions: table.assumptions,
+  };
+}
+
+function describeSkippedColumns(table: Table): string[] {
+  const positions = table.columns
+    .filter(({ content, name }) => content === "text" || (content === "empty" && name !== ""))
+    .map((column) => column.index + 1);
+  if (positions.length === 0) return [];
+  return [`Skipped column${positions.length > 1 ? "s" : ""} ${positions.join(", ")} (no numbers).`];
+}
+
+function readPoints(
+  table: Table,
+  layout: TableLayout,
+  separator: Separator,
+  choices: TableChoices,
+): PointTable {
+  let { assumptions } = layout;
+  const readValues = (key: ColumnKey): readonly (number | undefined)[] => {
+    const columnIndex = layout.mapping[key];
+    if (columnIndex === undefined) return [];
+    const column = readNumberColumn(table, columnIndex, separator, choices);
+    assumptions = { ...assumptions, ...column.assumptions };
+    column.values.forEach((value, rowIndex) => {
+      const error = value === undefined ? null : getValueError(key, value);
+      if (error === null) return;
+      throw new TableError(`${describeCell(table, table.rows[rowIndex], columnIndex)}: ${error}`);
+    });
+    return column.values;
+  };
+
+  const xValues = readValues("x");
+  const yValues = readValues("y");
+  const frequencies = readValues("freq");
+  return {
+    points: xValues.map((x, index) => ({ x, y: yValues[index], freq: frequencies[index] })),
+    layout: { ...layout, assumptions },
+    notes: [...table.notes, ...describeSkippedColumns(table)],
+  };
+}
+
+/**
+ * Reads pasted text or a file into points. By default x and y are the columns with those names, or
+ * else the first two columns of numbers. See `docs/import.md`.
+ */
+export function parsePointTable(
+  text: string,
+  separator: Separator,
+  choices: PointTableChoices = {},
+): PointTableResult {
+  return catchTableError(() => {
+    const table = readTable(text, { separator, maxRowCount: MAX_DATA_POINTS, choices });
+    const layout = getLayout(table, choices.mapping);
+    return { layout, ...catchTableError(() => readPoints(table, layout, separator, choices)) };
+  });
+}

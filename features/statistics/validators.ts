@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { MAX_DATA_POINTS, MAX_SAVED_NAME_LENGTH } from "@/config/limits";
+
+import { type ColumnKey, getValueError } from "./services/data-point";
+
+function createValueSchema(column: ColumnKey): z.ZodOptional<z.ZodNumber> {
+  return z
+    .number()
+    .refine((value) => getValueError(column, value) === null)
+    .optional();
+}
+
+export const dataSetKindSchema = z.enum(["one", "two"]);
+
+export const dataRowsSchema = z
+  .array(
+    z.object({
+      x: createValueSchema("x"),
+      y: createValueSchema("y"),
+      freq: createValueSchema("freq"),
+    }),
+  )
+  .max(MAX_DATA_POINTS);
+
+/** The route's `initialInputs`, and the inputs of a history entry. */
+export const statisticsInputsSchema = z.object({
+  kind: dataSetKindSchema,
+  points: dataRowsSchema,
+  name: z.string().max(MAX_SAVED_NAME_LENGTH).optional(),
+});
+
+export type StatisticsInputs = z.infer<typeof statisticsInputsSchema>;
