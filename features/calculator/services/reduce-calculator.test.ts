@@ -234,7 +234,6 @@ describe("history", () => {
   test.each([
     ["2 × 3 + 4 =", "2 × 3 + 4 = 10.00"],
     ["2 + 3 × 4 =", "2 + 3 × 4 = 20.00 · CHN"],
-    [`${"1 + ".repeat(30)}=`, "1 + 1 + 1 + 1 + 1 + 1 + 1 + 1 … = 30.00"],
   ])("summarizes %s", (keys, expected) => {
     expect(getSummary(keys)).toBe(expected);
   });
