@@ -23,6 +23,12 @@ export const dataRowsSchema = z
   )
   .max(MAX_DATA_POINTS);
 
+export const dataSetSchema = z.object({
+  kind: dataSetKindSchema,
+  hasFrequencies: z.boolean(),
+  rows: dataRowsSchema,
+});
+
 /** The route's `initialInputs`, and the inputs of a history entry. */
 export const statisticsInputsSchema = z.object({
   kind: dataSetKindSchema,

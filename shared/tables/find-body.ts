@@ -1,5 +1,5 @@
 import { getCellKind, isNumberCell, isValueCell } from "./cell-kind";
-import type { TableColumn, TableRow } from "./table";
+import { ROW_NUMBER_HEADER, type TableColumn, type TableRow } from "./table";
 
 /** Column contents are judged by this many rows at the end, where no title interferes. */
 const SAMPLE_ROW_COUNT = 50;
@@ -46,6 +46,11 @@ function isDamagedDataRow(
 export function findFirstDataRow(rows: readonly TableRow[]): number {
   const firstValueIndex = rows.findIndex((row) => row.cells.some(isValueCell));
   if (firstValueIndex === -1) return -1;
+  // In an exported report, results precede the table, whose first column numbers the rows.
+  const numberedHeaderIndex = rows.findIndex((row) => row.cells[0] === ROW_NUMBER_HEADER);
+  if (numberedHeaderIndex !== -1 && rows[numberedHeaderIndex + 1]?.cells[0] === "1") {
+    return numberedHeaderIndex + 1;
+  }
 
   const sample = rows.slice(-SAMPLE_ROW_COUNT).filter((row) => row.cells.some(isValueCell));
   const valueColumns = getColumnIndexes(sample.slice(-2)).filter(

@@ -1,5 +1,8 @@
 import type { Separator } from "@/config/settings-types";
 
+/** The name of a column that numbers the rows. */
+export const ROW_NUMBER_HEADER = "#";
+
 /** Whether a comma or a space stands between columns ("1,2") or inside a number ("1,234"). */
 export type MarkRole = "delimiter" | "number";
 

@@ -2,7 +2,12 @@ import { MAX_DATA_POINTS } from "@/config/limits";
 import type { Separator } from "@/config/settings-types";
 import { describeCell, readNumberColumn } from "@/shared/tables/read-number-column";
 import { readTable } from "@/shared/tables/read-table";
-import type { Table, TableChoices, TableColumn } from "@/shared/tables/table";
+import {
+  ROW_NUMBER_HEADER,
+  type Table,
+  type TableChoices,
+  type TableColumn,
+} from "@/shared/tables/table";
 import { catchTableError, TableError, type TableFailure } from "@/shared/tables/table-error";
 
 import { type ColumnKey, type DataRow, getValueError } from "./data-point";
@@ -47,7 +52,9 @@ function getDefaultMapping(columns: readonly TableColumn[]): ColumnMapping {
 
   // Data frames are saved with row numbers in a first column that has no name.
   const hasRowNumbers =
-    columns.length > 2 && columns.every((column, index) => (column.name === "") === (index === 0));
+    (columns.length > 1 && columns[0].name === ROW_NUMBER_HEADER) ||
+    (columns.length > 2 &&
+      columns.every((column, index) => (column.name === "") === (index === 0)));
   const numberColumns = columns.filter((column) => column.content === "numbers");
   const [first, second] = (numberColumns.length > 1 ? numberColumns : columns).slice(
     hasRowNumbers ? 1 : 0,

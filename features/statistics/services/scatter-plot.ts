@@ -1,0 +1,133 @@
+import { type CartesianFrame, createCartesianFrame } from "@/shared/charts/cartesian-frame";
+import type { ChartOptions } from "@/shared/charts/chart-options";
+import type { Interval } from "@/shared/charts/linear-scale";
+import { renderSvgDocument, renderSvgElement } from "@/shared/charts/svg";
+
+import type { TwoVariableAnalysis } from "./analyze-data-set";
+import type { DataPoint } from "./data-point";
+import { forecastX, forecastY, type LinearRegression } from "./fit-linear-regression";
+
+export interface Coordinates {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface ScatterPlot {
+  readonly svg: string;
+  /** Returns where a point is drawn, from the chart's top left corner. */
+  readonly locatePoint: (point: DataPoint) => Coordinates;
+  /** Returns the index of the point drawn nearest to `position`, or null if none is near. */
+  readonly findPointIndex: (position: Coordinates) => number | null;
+}
+
+const MAX_TAP_DISTANCE = 32;
+const FORECAST_RADIUS = 5;
+const MAX_SPARSE_POINT_COUNT = 50;
+/** The points' path has integer coordinates in this unit, since integers are printed fastest. */
+const PATH_UNITS_PER_POINT = 10;
+
+function getDotDiameter(pointCount: number): number {
+  if (pointCount <= MAX_SPARSE_POINT_COUNT) return 9;
+  return pointCount <= 10 * MAX_SPARSE_POINT_COUNT ? 5 : 2.5;
+}
+
+function getExtent(values: readonly (number | null)[]): Interval {
+  const definedValues = values.filter((value) => value !== null);
+  return [Math.min(...definedValues), Math.max(...definedValues)];
+}
+
+function clampValue(value: number, [min, max]: Interval): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Draws the part of the line that lies inside the plot area. */
+function renderLine(regression: LinearRegression, frame: CartesianFrame, color: string): string {
+  const [start, end] = frame.xDomain.map((edgeX) => {
+    const edgeY = forecastY(regression, edgeX);
+    const y = clampValue(edgeY, frame.yDomain);
+    const x = y === edgeY ? edgeX : clampValue(forecastX(regression, y) ?? edgeX, frame.xDomain);
+    return { x: frame.scaleX(x), y: frame.scaleY(y) };
+  });
+  return renderSvgElement("line", {
+    id: "fitted-line",
+    x1: start.x,
+    y1: start.y,
+    x2: end.x,
+    y2: end.y,
+    stroke: color,
+    "stroke-width": 2.5,
+    "stroke-linecap": "round",
+  });
+}
+
+/** Draws every point in one path, as a short segment with round caps: one native view in all. */
+function renderPoints(points: readonly DataPoint[], frame: CartesianFrame, color: string): string {
+  const { scaleX, scaleY } = frame;
+  const { round } = Math;
+  const segments = points.map(
+    ({ x, y = 0 }) =>
+      "M" + round(scaleX(x) * PATH_UNITS_PER_POINT) + " " + round(scaleY(y) * PATH_UNITS_PER_POINT),
+  );
+  return renderSvgElement("path", {
+    id: "points",
+    d: `${segments.join("h1")}h1`,
+    transform: `scale(${1 / PATH_UNITS_PER_POINT})`,
+    fill: "none",
+    stroke: color,
+    "stroke-width": getDotDiameter(points.length) * PATH_UNITS_PER_POINT,
+    "stroke-linecap": "round",
+  });
+}
+
+/** Plots one or more points with their line, and a ring for each of the finite `forecasts`. */
+export function createScatterPlot(
+  { points, regression, x, y }: TwoVariableAnalysis,
+  forecasts: readonly Coordinates[],
+  options: ChartOptions,
+): ScatterPlot {
+  const { colors } = options;
+  const frame = createCartesianFrame(
+    {
+      x: { extent: getExtent([x.min, x.max, ...forecasts.map((forecast) => forecast.x)]) },
+      y: { extent: getExtent([y.min, y.max, ...forecasts.map((forecast) => forecast.y)]) },
+    },
+    options,
+  );
+  const locatePoint = (point: DataPoint): Coordinates => ({
+    x: frame.scaleX(point.x),
+    y: frame.scaleY(point.y ?? 0),
+  });
+
+  function findPointIndex(position: Coordinates): number | null {
+    let nearestIndex: number | null = null;
+    let nearestDistance = MAX_TAP_DISTANCE;
+    points.forEach((point, index) => {
+      const location = locatePoint(point);
+      const distance = Math.hypot(location.x - position.x, location.y - position.y);
+      if (distance >= nearestDistance) return;
+      nearestIndex = index;
+      nearestDistance = distance;
+    });
+    return nearestIndex;
+  }
+
+  const line = regression === null ? "" : renderLine(regression, frame, colors.accentFill);
+  const dots = renderPoints(points, frame, colors.primary);
+  const rings = forecasts.map(locatePoint).map((center) =>
+    renderSvgElement("circle", {
+      cx: center.x,
+      cy: center.y,
+      r: FORECAST_RADIUS,
+      fill: colors.surface,
+      stroke: colors.accentText,
+      "stroke-width": 2,
+    }),
+  );
+  // A dense cloud would hide a line that is drawn under it.
+  const layers = points.length <= MAX_SPARSE_POINT_COUNT ? [line, dots] : [dots, line];
+  return {
+    svg: renderSvgDocument(options, [frame.markup, ...layers, ...rings]),
+    locatePoint,
+    findPointIndex,
+  };
+}
