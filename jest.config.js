@@ -21,6 +21,8 @@ function createProject(platform, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
+      // Worklets need these libraries' sources, which Metro uses too, not their CommonJS builds.
+      "^(@gorhom/bottom-sheet|react-native-reorderable-list)$": "<rootDir>/node_modules/$1/src",
       "^react-native-gesture-handler/ReanimatedSwipeable$":
         "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },

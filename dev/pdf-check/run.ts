@@ -4,11 +4,10 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
-import { type Browser, chromium } from "playwright-core";
-
 import { type Paper, PAPERS } from "@/shared/reports/paper";
 import { renderReportHtml } from "@/shared/reports/report-html";
 import { formatReportText, REPORT_DISCLAIMER } from "@/shared/reports/report-text";
+import { type Browser, chromium } from "playwright-core";
 
 import { PDF_CASES, type PdfCase } from "./cases";
 

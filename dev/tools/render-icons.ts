@@ -3,9 +3,8 @@ import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { chromium } from "playwright-core";
-
 import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
+import { chromium } from "playwright-core";
 
 const ASSETS_DIRECTORY = path.join(__dirname, "../../assets");
 const IMAGE_SIZE = 1024;

@@ -1,0 +1,10 @@
+import { Appearance } from "react-native";
+
+import { nativeFileGateway } from "@/core/files/native-file-gateway";
+
+import type { Device } from "./device";
+
+export const nativeDevice: Device = {
+  files: nativeFileGateway,
+  applyTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+};

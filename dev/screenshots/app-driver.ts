@@ -1,0 +1,87 @@
+import type { Settings } from "@/stores/settings-store";
+import type { Locator, Page } from "playwright-core";
+
+import { toSpokenKeyLabels } from "@/dev/key-labels";
+
+/** Long enough for a sheet or the tab indicator to finish moving. */
+const SETTLE_MS = 400;
+
+export interface Scenario {
+  readonly name: string;
+  readonly settings?: Partial<Settings>;
+  /** Stored documents by collection name, in format version 1. */
+  readonly documents?: Readonly<Record<string, unknown>>;
+  readonly adBehavior?: "placeholder" | "failure";
+  readonly run: (app: AppDriver) => Promise<void>;
+}
+
+/** 6 decimals and the comma separator: with amounts in the billions, the widest figures. */
+export const WIDEST_FORMAT = { decimals: 6, separator: "comma" } as const;
+
+/** Operates the running app through its spoken labels, as a user would. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly pathPrefix: string,
+  ) {}
+
+  /** The last visible match, so that a sheet or the pad takes precedence over the screen. */
+  findByLabel(label: string | RegExp, selector = "*"): Locator {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator(`${selector}:not([aria-hidden=true] *)`))
+      .filter({ visible: true })
+      .last();
+  }
+
+  /** Taps each labelled button, tab, radio or switch in turn. */
+  async tap(...labels: (string | RegExp)[]): Promise<void> {
+    for (const label of labels) {
+      await this.findByLabel(
+        label,
+        ":is([role=button],[role=tab],[role=radio],[role=switch])",
+      ).click();
+    }
+  }
+
+  async longPress(label: string): Promise<void> {
+    await this.findByLabel(label, ":not(input)").click({ delay: 700 });
+  }
+
+  /** Presses keys of the calculator or the number pad: "200000 ± Next". */
+  async pressKeys(keys: string): Promise<void> {
+    for (const label of toSpokenKeyLabels(keys)) {
+      await this.findByLabel(label, "[role=button]").click({ force: true });
+    }
+  }
+
+  /** Focuses a number field and presses `keys`. The pad stays open. */
+  async enterNumber(fieldLabel: string | RegExp, keys: string): Promise<void> {
+    await this.findByLabel(fieldLabel, "input").focus();
+    await this.pressKeys(keys);
+  }
+
+  async enterText(fieldLabel: string, text: string): Promise<void> {
+    await this.findByLabel(fieldLabel, ":is(input,textarea)").fill(text);
+  }
+
+  async setClipboard(text: string): Promise<void> {
+    await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
+  }
+
+  /** Scrolls what is under the middle of the window; a negative distance scrolls up. */
+  async scrollBy(distance: number): Promise<void> {
+    const { width, height } = this.page.viewportSize() ?? { width: 0, height: 0 };
+    await this.page.mouse.move(width / 2 - 40, height / 2);
+    await this.page.mouse.wheel(0, distance);
+  }
+
+  /** Writes the current state in both themes. */
+  async capture(stateName: string): Promise<void> {
+    for (const colorScheme of ["light", "dark"] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(SETTLE_MS);
+      await this.page.screenshot({ path: `${this.pathPrefix}-${stateName}-${colorScheme}.png` });
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { Feature } from "@/core/navigation/feature";
+
+export const settingsFeature: Feature = { screens: {} };

@@ -1,0 +1,172 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+
+import { MAX_CONTENT_WIDTH, MOTION, RADII, SPACING } from "@/config/design-tokens";
+import { useHardwareBack } from "@/core/navigation/use-hardware-back";
+import { FieldViewport } from "@/shared/forms/field-viewport";
+import { closeNumberPad } from "@/shared/forms/number-pad-store";
+import { useColors } from "@/shared/theme/use-colors";
+
+import { IconButton } from "./button";
+import { Column, Row } from "./layout";
+import { Text } from "./text";
+
+const ANIMATION_CONFIG = { duration: MOTION.standardMs };
+
+const useOpenSheetCount = create<number>(() => 0);
+
+/** While a sheet is open, the app hides the screen behind it from screen readers. */
+export function useIsAnySheetOpen(): boolean {
+  return useOpenSheetCount((count) => count > 0);
+}
+
+interface SheetProps {
+  readonly isOpen: boolean;
+  readonly title: string;
+  readonly onClose: () => void;
+  /** While true, dragging and the backdrop do not dismiss the sheet; Close and Back still ask to. */
+  readonly isLocked?: boolean;
+  /** Mounted on each opening. Keep a form's state in a component inside the sheet. */
+  readonly children: ReactNode;
+}
+
+/** A modal bottom sheet, as tall as its content. It rises above the number pad and the keyboard. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen } = props;
+  const [isMounted, setIsMounted] = useState(isOpen);
+  const [openingCount, setOpeningCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setIsMounted(true);
+      setOpeningCount(openingCount + 1);
+    }
+  }
+
+  useEffect(() => {
+    if (!isOpen) {
+      const timer = setTimeout(() => setIsMounted(false), MOTION.standardMs);
+      return () => clearTimeout(timer);
+    }
+    dismissInput();
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => {
+      dismissInput();
+      useOpenSheetCount.setState((count) => count - 1);
+    };
+  }, [isOpen]);
+
+  useHardwareBack(isOpen, props.onClose);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetFrame key={openingCount} {...props} />
+    </Portal>
+  );
+}
+
+function dismissInput(): void {
+  closeNumberPad();
+  Keyboard.dismiss();
+}
+
+function SheetFrame(props: SheetProps): ReactElement {
+  const { isOpen, onClose, isLocked = false } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
+  const sheetRef = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? "auto" : "none" }]}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + SPACING.sm}
+        animationConfigs={ANIMATION_CONFIG}
+        enablePanDownToClose={!isLocked}
+        onClose={() => isOpen && onClose()}
+        backdropComponent={isLocked ? LockedBackdrop : Backdrop}
+        style={{ marginHorizontal: sideMargin }}
+        backgroundStyle={{
+          backgroundColor: colors.background,
+          borderRadius: RADII.sheet,
+          borderBottomLeftRadius: 0,
+          borderBottomRightRadius: 0,
+          borderWidth: 1,
+          borderBottomWidth: 0,
+          borderColor: colors.outline,
+        }}
+        handleIndicatorStyle={{ width: 36, backgroundColor: colors.switchTrack }}
+      >
+        <SheetContent {...props} />
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** Keeps its last content while the sheet slides out, when the owner has already cleared it. */
+const SheetContent = memo(
+  function SheetContent({ title, onClose, children }: SheetProps): ReactElement {
+    const insets = useSafeAreaInsets();
+    const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+    return (
+      <FieldViewport scrollToOffset={(y) => scrollViewRef.current?.scrollTo({ y })}>
+        {({ onScroll, keyboardShouldPersistTaps }) => (
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            onScroll={onScroll}
+            keyboardShouldPersistTaps={keyboardShouldPersistTaps}
+          >
+            <Row paddingLeft="$lg" paddingRight={6}>
+              <Text variant="header" role="heading" flex={1}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+            </Row>
+            <Column
+              gap="$md"
+              paddingHorizontal="$lg"
+              paddingTop="$xs"
+              paddingBottom={insets.bottom + SPACING.lg}
+            >
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        )}
+      </FieldViewport>
+    );
+  },
+  (_previous, next) => !next.isOpen,
+);
+
+const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} />;
+}
+
+function LockedBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="none" />;
+}

@@ -1,0 +1,11 @@
+import { styled, Text as TamaguiText } from "@tamagui/core";
+
+import { TEXT_STYLES } from "@/config/design-tokens";
+
+export const Text = styled(TamaguiText, {
+  color: "$text",
+  textAlign: "left",
+  maxFontSizeMultiplier: 2,
+  variants: { variant: TEXT_STYLES },
+  defaultVariants: { variant: "body" },
+});

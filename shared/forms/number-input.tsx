@@ -1,0 +1,135 @@
+import { use, useEffect, useRef, type ReactElement } from "react";
+import { TextInput, useWindowDimensions } from "react-native";
+
+import {
+  MIN_TOUCH_SIZE,
+  MONO_GLYPH_WIDTH,
+  TEXT_STYLES,
+  type ColorName,
+} from "@/config/design-tokens";
+import { showErrorToast } from "@/core/feedback/toast";
+import { Row } from "@/shared/components/layout";
+import { Text } from "@/shared/components/text";
+import { useMeasuredWidth } from "@/shared/components/use-measured-width";
+import { useColors } from "@/shared/theme/use-colors";
+import { useNumberFormat } from "@/stores/settings-store";
+
+import type { FieldEditor } from "./field-editor";
+import { RevealFieldContext } from "./field-viewport";
+import { NUMBER_EDITOR } from "./number-editor";
+import { focusField, useNumberPadStore } from "./number-pad-store";
+import { readNativeEdit } from "./read-native-edit";
+import { PAD_COMMANDS, readPastedText, usePadTarget, type FieldBinding } from "./use-pad-target";
+
+const MIN_FONT_SIZE = 11;
+const CARET_WIDTH = 4;
+
+export interface NumberInputProps extends FieldBinding {
+  /** The spoken name. */
+  readonly label: string;
+  /** Must keep its identity between renders. */
+  readonly editor?: FieldEditor;
+  /** Shown in place of the editor's formatting, as for a solved result. */
+  readonly displayText?: string;
+  readonly placeholder?: string;
+  /** A unit after the value, such as "%". */
+  readonly suffix?: string;
+  readonly hint?: string;
+  readonly variant?: "fieldFigure" | "smallFigure" | "mainFigure";
+  readonly color?: ColorName;
+  readonly align?: "left" | "right";
+}
+
+/**
+ * A real `TextInput` that opens the app's number pad in place of the system keyboard. It fills its
+ * container, and its text shrinks to fit, then scrolls sideways.
+ */
+export function NumberInput(props: NumberInputProps): ReactElement {
+  const { id, value, editor = NUMBER_EDITOR, suffix = "", color = "text" } = props;
+  const colors = useColors();
+  const numberFormat = useNumberFormat();
+  const inputRef = useRef<TextInput>(null);
+  const revealField = use(RevealFieldContext);
+  const { isActive, isSelected } = usePadTarget(editor, props);
+  const text = props.displayText ?? editor.format(value, numberFormat);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const input = inputRef.current;
+    input?.focus();
+    revealField(input);
+    return () => {
+      revealField(null);
+      input?.blur();
+    };
+  }, [isActive, revealField]);
+
+  function handleChangeText(reportedText: string): void {
+    const { target } = useNumberPadStore.getState();
+    const retainedText = isSelected ? "" : text;
+    const edit = readNativeEdit(retainedText, reportedText, editor, numberFormat.separator);
+    if (!isActive || edit.kind === "replace") {
+      const nextValue = reportedText === "" ? "" : readPastedText(editor, "", reportedText);
+      if (nextValue !== null) props.onChange(nextValue);
+    } else if (edit.kind === "key") target?.pressKey(edit.keyId);
+    else if (edit.kind === "paste") target?.pasteText(edit.text);
+    else showErrorToast(edit.message);
+  }
+
+  const textStyle = TEXT_STYLES[props.variant ?? "fieldFigure"];
+  const [width, handleLayout] = useMeasuredWidth();
+  const preferredSize = textStyle.fontSize * Math.min(useWindowDimensions().fontScale, 2);
+  const fittingSize =
+    ((width ?? Infinity) - CARET_WIDTH) /
+    (Math.max(1, text.length + suffix.length) * MONO_GLYPH_WIDTH);
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
+
+  return (
+    <Row flexGrow={1} onLayout={handleLayout}>
+      <TextInput
+        ref={inputRef}
+        accessibilityLabel={props.label}
+        accessibilityHint={props.hint}
+        value={text}
+        placeholder={props.placeholder}
+        placeholderTextColor={colors.textSecondary}
+        selection={isActive ? { start: isSelected ? 0 : text.length, end: text.length } : undefined}
+        selectionColor={colors.selection}
+        cursorColor={colors.primary}
+        showSoftInputOnFocus={false}
+        allowFontScaling={false}
+        autoCorrect={false}
+        autoComplete="off"
+        spellCheck={false}
+        submitBehavior="submit"
+        onFocus={() => focusField(id)}
+        onChangeText={handleChangeText}
+        onSubmitEditing={() => useNumberPadStore.getState().target?.pressKey(PAD_COMMANDS.action)}
+        style={{
+          flexGrow: 1,
+          width: 0,
+          minHeight: MIN_TOUCH_SIZE,
+          padding: 0,
+          outlineWidth: 0,
+          outlineStyle: "solid",
+          textAlign: props.align ?? "right",
+          color: colors[color],
+          fontFamily: text === "" ? TEXT_STYLES.body.fontFamily : textStyle.fontFamily,
+          fontSize: text === "" ? Math.min(fontSize, preferredSize * 0.88) : fontSize,
+        }}
+      />
+      {suffix !== "" && text !== "" && (
+        <Text
+          variant="fieldFigure"
+          fontSize={fontSize}
+          lineHeight={Math.ceil(fontSize * 1.3)}
+          color={`$${color}`}
+          allowFontScaling={false}
+          aria-hidden
+        >
+          {suffix}
+        </Text>
+      )}
+    </Row>
+  );
+}
