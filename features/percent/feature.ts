@@ -1,3 +1,9 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const percentFeature: Feature = { screens: {} };
+import { PercentScreen } from "./screens/percent-screen";
+import { percentState } from "./store";
+
+export const percentFeature: Feature = {
+  screens: { Percent: PercentScreen },
+  collections: [percentState.collection],
+};

@@ -1,3 +1,9 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const rateConversionFeature: Feature = { screens: {} };
+import { RateConversionScreen } from "./screens/rate-conversion-screen";
+import { rateDraft } from "./store";
+
+export const rateConversionFeature: Feature = {
+  screens: { RateConversion: RateConversionScreen },
+  collections: [rateDraft.collection],
+};

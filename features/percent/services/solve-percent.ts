@@ -1,10 +1,8 @@
+import type { Evaluation } from "@/shared/math/expression";
 import { addWithoutResidue } from "@/shared/math/rounding";
 
 export const PERCENT_TOOLS = ["margin", "markup", "change", "total"] as const;
 export type PercentTool = (typeof PERCENT_TOOLS)[number];
-
-/** The solved value, or a message for users that says why there is none. */
-export type PercentSolution = { readonly value: number } | { readonly error: string };
 
 /**
  * Every tool relates two amounts and a percentage. Exactly one is `null`: the unknown.
@@ -16,7 +14,7 @@ export type PercentSolution = { readonly value: number } | { readonly error: str
  * | change | old value | new value | (new − old) / magnitude(old) |
  * | total  | total     | part      | part / total                 |
  */
-export interface PercentInputs {
+interface PercentInputs {
   readonly tool: PercentTool;
   readonly base: number | null;
   readonly amount: number | null;
@@ -24,9 +22,9 @@ export interface PercentInputs {
 }
 
 interface PercentSolver {
-  readonly solveBase: (amount: number, percent: number) => PercentSolution;
-  readonly solveAmount: (base: number, percent: number) => PercentSolution;
-  readonly solvePercent: (base: number, amount: number) => PercentSolution;
+  readonly solveBase: (amount: number, percent: number) => Evaluation;
+  readonly solveAmount: (base: number, percent: number) => Evaluation;
+  readonly solvePercent: (base: number, amount: number) => Evaluation;
 }
 
 const ZERO_PRICE = { error: "Margin is a share of the price, so the price can’t be zero." };
@@ -34,7 +32,7 @@ const ZERO_COST = { error: "Markup is a share of the cost, so the cost can’t b
 const ZERO_OLD_VALUE = { error: "Change is a share of the old value, so it can’t be zero." };
 const ZERO_TOTAL = { error: "The part is a share of the total, so the total can’t be zero." };
 
-export function calculateProfit(cost: number, price: number): number {
+function calculateProfit(cost: number, price: number): number {
   return addWithoutResidue(price, -cost);
 }
 
@@ -101,7 +99,7 @@ const SOLVERS: Readonly<Record<PercentTool, PercentSolver>> = {
   total: TOTAL_SOLVER,
 };
 
-function solveUnknown({ tool, base, amount, percent }: PercentInputs): PercentSolution {
+function solveUnknown({ tool, base, amount, percent }: PercentInputs): Evaluation {
   const solver = SOLVERS[tool];
   if (base === null && amount !== null && percent !== null)
     return solver.solveBase(amount, percent);
@@ -114,8 +112,8 @@ function solveUnknown({ tool, base, amount, percent }: PercentInputs): PercentSo
   );
 }
 
-/** Solves for the `null` input. */
-export function solvePercent(inputs: PercentInputs): PercentSolution {
+/** Solves for the `null` input. An error is a message for users. */
+export function solvePercent(inputs: PercentInputs): Evaluation {
   const solution = solveUnknown(inputs);
   const hasOverflowed = "value" in solution && !Number.isFinite(solution.value);
   return hasOverflowed ? { error: "The result is too large to calculate." } : solution;

@@ -12,10 +12,7 @@ export interface RateConversionInputs {
 }
 
 /** Returns (1 + nominal / m)^m − 1, or e^nominal − 1 for continuous compounding, in percent. */
-export function calculateEffectiveRate(
-  nominalRatePercent: number,
-  periodsPerYear: Compounding,
-): number {
+function calculateEffectiveRate(nominalRatePercent: number, periodsPerYear: Compounding): number {
   return 100 * calculatePeriodicRate(nominalRatePercent, 1, periodsPerYear);
 }
 
