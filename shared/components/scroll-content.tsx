@@ -5,6 +5,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from "@/config/design-tokens";
 import { FieldViewport } from "@/shared/forms/field-viewport";
 
 import { Column, Row } from "./layout";
+import { useResultReveal } from "./result-reveal";
 import { useIsWideLayout } from "./screen";
 
 /** Content container style for a screen whose body is a single-column list. */
@@ -25,6 +26,9 @@ interface ScrollContentProps {
 /** A screen's scrolling body. It keeps the focused number field in view. */
 export function ScrollContent({ result, children, details }: ScrollContentProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  useResultReveal(() => {
+    if (result) scrollViewRef.current?.scrollTo({ y: 0 });
+  });
   const hasTwoColumns = useIsWideLayout() && Boolean(result ?? details);
   return (
     <FieldViewport scrollToOffset={(y) => scrollViewRef.current?.scrollTo({ y })}>

@@ -42,22 +42,23 @@ interface SheetProps {
 /** A modal bottom sheet, as tall as its content. It rises above the number pad and the keyboard. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
-  const [isMounted, setIsMounted] = useState(isOpen);
+  const [wasOpen, setWasOpen] = useState(false);
   const [openingCount, setOpeningCount] = useState(0);
-  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [completedClosingCount, setCompletedClosingCount] = useState(0);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
-    if (isOpen) {
-      setIsMounted(true);
-      setOpeningCount(openingCount + 1);
-    }
+    if (isOpen) setOpeningCount(openingCount + 1);
   }
+  const isClosing = !isOpen && completedClosingCount < openingCount;
 
   useEffect(() => {
-    if (!isOpen) {
-      const timer = setTimeout(() => setIsMounted(false), MOTION.standardMs);
-      return () => clearTimeout(timer);
-    }
+    if (!isClosing) return;
+    const timer = setTimeout(() => setCompletedClosingCount(openingCount), MOTION.standardMs);
+    return () => clearTimeout(timer);
+  }, [isClosing, openingCount]);
+
+  useEffect(() => {
+    if (!isOpen) return;
     dismissInput();
     useOpenSheetCount.setState((count) => count + 1);
     return () => {
@@ -68,7 +69,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   useHardwareBack(isOpen, props.onClose);
 
-  if (!isMounted) return null;
+  if (!isOpen && !isClosing) return null;
   return (
     <Portal>
       <SheetFrame key={openingCount} {...props} />
@@ -87,6 +88,9 @@ function SheetFrame(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   const sheetRef = useRef<BottomSheet>(null);
+  const [containerHeight, setContainerHeight] = useState<number>();
+  // The library does not move a sheet to position 0 when its container shrinks, so a gap stays.
+  const maxHeight = containerHeight && containerHeight - insets.top - SPACING.sm;
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
@@ -96,6 +100,7 @@ function SheetFrame(props: SheetProps): ReactElement {
     <View
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
+      onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? "auto" : "none" }]}
     >
       <BottomSheet
@@ -103,7 +108,7 @@ function SheetFrame(props: SheetProps): ReactElement {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={insets.top + SPACING.sm}
+        maxDynamicContentSize={maxHeight}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose={!isLocked}
         onClose={() => isOpen && onClose()}

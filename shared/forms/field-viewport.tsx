@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useLayoutEffect,
   useRef,
   type ReactElement,
@@ -8,7 +9,7 @@ import {
 } from "react";
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 
-import { SPACING } from "@/config/design-tokens";
+import { MOTION, SPACING } from "@/config/design-tokens";
 
 /** Room for the rest of the field's row and an error under it. */
 const REVEAL_MARGIN = SPACING.xl;
@@ -60,13 +61,22 @@ export function FieldViewport({ scrollToOffset, children }: FieldViewportProps):
     [revealActiveInput],
   );
 
+  // A sheet keeps moving after the pad opens, so the position is checked again once it rests.
+  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(settleTimer.current), []);
+  function handleLayout(): void {
+    revealActiveInput();
+    clearTimeout(settleTimer.current);
+    settleTimer.current = setTimeout(revealActiveInput, MOTION.standardMs);
+  }
+
   const handleScroll = useCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => {
     scrollOffset.current = event.nativeEvent.contentOffset.y;
   }, []);
 
   return (
     <RevealFieldContext value={setActiveInput}>
-      <View ref={viewportRef} collapsable={false} onLayout={revealActiveInput} style={{ flex: 1 }}>
+      <View ref={viewportRef} collapsable={false} onLayout={handleLayout} style={{ flex: 1 }}>
         {/* eslint-disable-next-line react-hooks/refs -- handleScroll runs on scroll, not during render. */}
         {children({
           onScroll: handleScroll,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, useWindowDimensions } from "react-native";
 
-import { MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
+import { MIN_TOUCH_SIZE, MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { useNumberFormat } from "@/stores/settings-store";
@@ -10,8 +10,6 @@ import { FieldError } from "./field-error";
 import { NUMBER_EDITOR } from "./number-editor";
 import { NumberInput, type NumberInputProps } from "./number-input";
 import { focusField, useIsFieldActive } from "./number-pad-store";
-
-const MIN_INPUT_CHARACTERS = 5;
 
 export interface NumberFieldProps extends Omit<NumberInputProps, "variant" | "color" | "align"> {
   /** A short code before the label, such as "PV". */
@@ -51,11 +49,21 @@ export function NumberField({
         paddingVertical="$xs"
         backgroundColor={isActive || isSolved ? "$primaryContainer" : "$surface"}
       >
+        {isActive && (
+          <Column
+            position="absolute"
+            top={0}
+            bottom={0}
+            left={0}
+            width={3}
+            backgroundColor="$primary"
+          />
+        )}
         {/* A value too long to stand beside the label wraps onto a line of its own. */}
         <Row flexWrap="wrap" columnGap="$sm">
           <Row
             flexGrow={1}
-            flexBasis={(symbol ? 130 : 100) * fontScale}
+            flexBasis={(symbol ? 112 : 90) * fontScale}
             paddingVertical="$xs"
             aria-hidden
           >
@@ -71,7 +79,7 @@ export function NumberField({
           <Row marginLeft="auto" maxWidth="100%" gap="$sm">
             <Row
               flexShrink={1}
-              width={Math.max(MIN_INPUT_CHARACTERS, characterCount + 0.6) * characterWidth}
+              width={Math.max(MIN_TOUCH_SIZE, (characterCount + 0.6) * characterWidth)}
             >
               <NumberInput
                 hint={error ?? (isSolved ? "Solved" : note)}

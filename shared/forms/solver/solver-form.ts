@@ -3,6 +3,7 @@ import { create } from "zustand";
 
 import { showUndoToast } from "@/core/feedback/toast";
 import type { PersistedValue } from "@/core/storage/persisted-value";
+import { revealResult } from "@/shared/components/result-reveal";
 import type { FieldValue } from "@/shared/forms/field-value";
 import { closeNumberPad } from "@/shared/forms/number-pad-store";
 
@@ -79,6 +80,7 @@ export function createSolverForm<Name extends string, Options, ToolAnswer extend
   function solveAndShow(
     draft: SolverDraft<Name, Options>,
   ): Solution<Name, Options, ToolAnswer> | null {
+    revealResult();
     const outcome = solveDraft(config, draft);
     if ("failure" in outcome) {
       setDraft(draft);
