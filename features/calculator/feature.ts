@@ -1,3 +1,5 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const calculatorFeature: Feature = { screens: {} };
+import { CalculatorScreen } from "./screens/calculator-screen";
+
+export const calculatorFeature: Feature = { screens: { Calculator: CalculatorScreen } };

@@ -21,7 +21,11 @@ const MIN_SIGNIFICANT_DIGITS = 3;
 const MIN_METER_DECIMALS = 3;
 const MIN_CORRELATION_DECIMALS = 4;
 
-function formatScientific(value: number, significantDigits: number, separator: Separator): string {
+export function formatScientific(
+  value: number,
+  significantDigits: number,
+  separator: Separator,
+): string {
   const text = toDecimal(value).toExponential(significantDigits - 1, BigNumber.ROUND_HALF_UP);
   return formatTypedText(replaceAsciiSigns(text), separator);
 }

@@ -105,7 +105,7 @@ export function appendFunction(
   );
 }
 
-const CHAIN_MODE_NOTICE = "Parentheses need ALG mode. Tap CHN to switch.";
+const CHAIN_MODE_NOTICE = "For parentheses, switch CHN to ALG";
 
 export function openParenthesis(state: CalculatorState, evalMode: EvaluationMode): CalculatorState {
   if (evalMode === "CHN") return { ...state, notice: CHAIN_MODE_NOTICE };

@@ -31,11 +31,11 @@ import {
   toggleSign,
 } from "./edit-expression";
 
-export type DigitKey = "0" | "1" | "2" | "3" | "4" | "5" | "6" | "7" | "8" | "9";
-type EditKey = DigitKey | ExpressionSymbol | "." | "C" | "CE" | "backspace";
+type DigitKey = "0" | "1" | "2" | "3" | "4" | "5" | "6" | "7" | "8" | "9";
+type EditKey = DigitKey | Exclude<ExpressionSymbol, "negate"> | "±" | "." | "C" | "CE" | "⌫";
 export type CalculatorKey = EditKey | MemoryKey | "=";
 
-export interface CalculatorContext {
+interface CalculatorContext {
   readonly evalMode: EvaluationMode;
   readonly memoryValues: readonly (number | null)[];
 }
@@ -60,11 +60,12 @@ function applyEditKey(
   evalMode: EvaluationMode,
 ): CalculatorState {
   if (key === "C") return INITIAL_STATE;
-  if (key === "backspace") return deleteLastInput(state);
+  if (key === "⌫") return deleteLastInput(state);
 
   const display = evaluateDisplay(state, evalMode);
   if ("error" in display) {
-    const needsOperand = isBinaryOperator(key) || isPostfixFunction(key) || key === ")";
+    const needsOperand =
+      isBinaryOperator(key) || isPostfixFunction(key) || key === "±" || key === ")";
     return needsOperand ? state : applyEditKey(INITIAL_STATE, key, evalMode);
   }
 
@@ -73,7 +74,7 @@ function applyEditKey(
   switch (key) {
     case ".":
       return appendDecimalMark(state);
-    case "negate":
+    case "±":
       return toggleSign(state);
     case "(":
       return openParenthesis(state, evalMode);
@@ -98,6 +99,11 @@ function applyEquals(state: CalculatorState, evalMode: EvaluationMode): Transiti
   return { state: resultState, effect: { type: "recordHistory", inputs, value: display.value } };
 }
 
+function applyValue(state: CalculatorState, value: number, evalMode: EvaluationMode): Transition {
+  const hasError = "error" in evaluateDisplay(state, evalMode);
+  return { state: insertValue(hasError ? INITIAL_STATE : state, value) };
+}
+
 function applyMemoryKey(
   state: CalculatorState,
   key: MemoryKey,
@@ -105,12 +111,12 @@ function applyMemoryKey(
   { evalMode, memoryValues }: CalculatorContext,
 ): Transition {
   const storedValue = memoryValues[index];
-  const display = evaluateDisplay(state, evalMode);
   if (key === "RCL") {
     if (storedValue === null) return { state: { ...state, notice: `M${index} is empty` } };
-    return { state: insertValue("error" in display ? INITIAL_STATE : state, storedValue) };
+    return applyValue(state, storedValue, evalMode);
   }
 
+  const display = evaluateDisplay(state, evalMode);
   if ("error" in display) return { state: { ...state, notice: "There is no number to store" } };
   const value = key === "STO" ? display.value : addWithoutResidue(storedValue ?? 0, display.value);
   if (!Number.isFinite(value)) {
@@ -128,7 +134,7 @@ function applyKey(
 ): Transition {
   if (pendingMemoryKey !== null) {
     if (isDigitKey(key)) return applyMemoryKey(state, pendingMemoryKey, Number(key), context);
-    const isCancelKey = [pendingMemoryKey, "C", "CE", "backspace"].includes(key);
+    const isCancelKey = [pendingMemoryKey, "C", "CE", "⌫"].includes(key);
     if (isCancelKey) return { state };
   }
   if (key === "STO" || key === "RCL" || key === "M+") {
@@ -138,16 +144,22 @@ function applyKey(
   return { state: applyEditKey(state, key, context.evalMode) };
 }
 
-/** Returns the state after one key press, and the write to memory or History that it causes. */
+/**
+ * Returns the state after one key press, and the write to memory or History that it causes.
+ * A number as `input` is a pasted or recalled value.
+ */
 export function reduceCalculator(
   previousState: CalculatorState,
-  key: CalculatorKey,
+  input: CalculatorKey | number,
   context: CalculatorContext,
 ): Transition {
   const state = { ...previousState, pendingMemoryKey: null, notice: null };
-  const transition = applyKey(state, key, previousState.pendingMemoryKey, context);
+  const transition =
+    typeof input === "number"
+      ? applyValue(state, input, context.evalMode)
+      : applyKey(state, input, previousState.pendingMemoryKey, context);
   if (getCurrentTokens(transition.state).length > MAX_EXPRESSION_TOKENS) {
-    return { state: { ...state, notice: "The calculation is full. Press = to continue." } };
+    return { state: { ...state, notice: "The calculation is full. Press =" } };
   }
   return transition;
 }

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+
+import { SPACING } from "@/config/design-tokens";
+import { showErrorToast } from "@/core/feedback/toast";
+import { ListCard, Section } from "@/shared/components/card";
+import { RegisterGrid } from "@/shared/components/register-grid";
+import { Text } from "@/shared/components/text";
+import { Touchable } from "@/shared/components/touchable";
+import { formatTextParts } from "@/shared/format/format-number";
+import { openTool } from "@/shared/navigation/open-screen";
+import { loadHistoryInputs, useHistoryEntries, type HistoryEntry } from "@/stores/history-store";
+import { getMemoryValue } from "@/stores/memory-store";
+import { useNumberFormat } from "@/stores/settings-store";
+
+const RECENT_ENTRY_COUNT = 8;
+
+async function reloadEntry(entry: HistoryEntry): Promise<void> {
+  try {
+    openTool(entry.tool, await loadHistoryInputs(entry));
+  } catch {
+    showErrorToast("This calculation could not be read.");
+  }
+}
+
+function RecentCalculations(): ReactElement {
+  const numberFormat = useNumberFormat();
+  const entries = useHistoryEntries()
+    .filter(({ tool }) => tool === "keypad")
+    .slice(0, RECENT_ENTRY_COUNT);
+
+  return (
+    <ListCard>
+      {entries.length === 0 && (
+        <Text variant="secondary" color="$textSecondary" padding="$lg">
+          Press = and the calculation appears here, ready to reload.
+        </Text>
+      )}
+      {entries.map((entry) => {
+        const summary = formatTextParts(entry.summaryParts, numberFormat);
+        return (
+          <Touchable
+            key={entry.id}
+            feedback="highlight"
+            accessibilityLabel={`Reload ${summary}`}
+            onPress={() => reloadEntry(entry)}
+            style={{ padding: SPACING.md }}
+          >
+            <Text variant="smallFigure" textAlign="right">
+              {summary}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ListCard>
+  );
+}
+
+interface CalculatorSidePaneProps {
+  readonly onRecall: (value: number) => void;
+}
+
+/** The memory registers and the latest calculations, beside the keypad on a tablet. */
+export function CalculatorSidePane({ onRecall }: CalculatorSidePaneProps): ReactElement {
+  function recallRegister(index: number): void {
+    const value = getMemoryValue(index);
+    if (value !== null) onRecall(value);
+  }
+
+  return (
+    <ScrollView contentContainerStyle={{ padding: SPACING.lg, gap: SPACING.lg }}>
+      <Section title="Memory">
+        <RegisterGrid action="recall" onSelect={recallRegister} />
+      </Section>
+      <Section title="Recent">
+        <RecentCalculations />
+      </Section>
+    </ScrollView>
+  );
+}
