@@ -32,7 +32,7 @@ export function toFieldNumber(value: FieldValue): number | null {
 export function getInputStyle(value: number): Extract<NumberStyle, "plain" | "significant"> {
   const isShort =
     Number(value.toPrecision(MAX_EXACT_DISPLAY_DIGITS)) === Number(value.toPrecision(15));
-  return isShort ? "plain" : "significant";
+  return isShort || Number.isSafeInteger(value) ? "plain" : "significant";
 }
 
 export function formatInputNumber(value: number, numberFormat: NumberFormat): string {

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { View } from "react-native";
 
 import { MOTION, SPACING } from "@/config/design-tokens";
 
@@ -19,8 +19,12 @@ type Measurable = Pick<View, "measureInWindow">;
 /** Tells the viewport which input is active; `null` when it no longer is. */
 export const RevealFieldContext = createContext<(input: Measurable | null) => void>(() => {});
 
-interface FieldScrollProps {
-  readonly onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+interface ScrollEvent {
+  readonly nativeEvent: { readonly contentOffset: { readonly y: number } };
+}
+
+export interface FieldScrollProps {
+  readonly onScroll: (event: ScrollEvent) => void;
   readonly scrollEventThrottle: number;
   readonly keyboardShouldPersistTaps: "always";
 }
@@ -70,7 +74,7 @@ export function FieldViewport({ scrollToOffset, children }: FieldViewportProps):
     settleTimer.current = setTimeout(revealActiveInput, MOTION.standardMs);
   }
 
-  const handleScroll = useCallback((event: NativeSyntheticEvent<NativeScrollEvent>) => {
+  const handleScroll = useCallback((event: ScrollEvent) => {
     scrollOffset.current = event.nativeEvent.contentOffset.y;
   }, []);
 
