@@ -22,7 +22,10 @@ const COLOR_PAIRS = [
     ["text", "textSecondary", "primary", "accentText", "success", "error"],
     ["background", "surface", "surfaceVariant", "primaryContainer"],
   ),
-  ...combineNames(["resultText", "resultTextSecondary", "resultWarning"], ["resultGradientStart", "resultGradientEnd"]),
+  ...combineNames(
+    ["resultText", "resultTextSecondary", "resultWarning"],
+    ["resultGradientStart", "resultGradientEnd"],
+  ),
   ...combineNames(["onPrimary"], ["primary", "error"]),
   ...combineNames(["background", "inversePrimary"], ["text"]),
 ];
@@ -31,7 +34,9 @@ test.each([
   ["light", LIGHT_COLORS],
   ["dark", DARK_COLORS],
 ])("every %s text color has a contrast of 4.5 on its backgrounds", (_theme, colors) => {
-  const weakPairs = COLOR_PAIRS.filter(([text, background]) => calculateContrast(colors[text], colors[background]) < 4.5);
+  const weakPairs = COLOR_PAIRS.filter(
+    ([text, background]) => calculateContrast(colors[text], colors[background]) < 4.5,
+  );
 
   expect(weakPairs).toEqual([]);
 });

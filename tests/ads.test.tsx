@@ -25,11 +25,14 @@ test("a loaded banner is shown", async () => {
   expect(queryBanner()).toBeOnTheScreen();
 });
 
-test.each(["failure", "pending"] as const)("the slot is collapsed for a %s load", async (behavior) => {
-  await renderApp({ adSlot: createFakeAdSlot(behavior) });
+test.each(["failure", "pending"] as const)(
+  "the slot is collapsed for a %s load",
+  async (behavior) => {
+    await renderApp({ adSlot: createFakeAdSlot(behavior) });
 
-  expect(queryBanner()).toBeNull();
-});
+    expect(queryBanner()).toBeNull();
+  },
+);
 
 test("the slot is collapsed when the load throws", async () => {
   await renderApp({ adSlot: { loadBanner: () => Promise.reject(new Error("refused")) } });

@@ -9,7 +9,14 @@ import { updateSettings } from "@/stores/settings-store";
 
 import { pressHardwareBack } from "./support/hardware-back";
 import { renderApp } from "./support/render-app";
-import { enterNumber, enterText, flushUpdates, getField, pressKeys, tap } from "./support/user-actions";
+import {
+  enterNumber,
+  enterText,
+  flushUpdates,
+  getField,
+  pressKeys,
+  tap,
+} from "./support/user-actions";
 
 async function focusPresentValue(options = {}) {
   await renderApp(options);
@@ -174,7 +181,10 @@ test("the key sound respects silent mode and leaves music playing", async () => 
   await pressKeys("1");
 
   expect(createAudioPlayer().play).toHaveBeenCalledTimes(1);
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: false,
+    interruptionMode: "mixWithOthers",
+  });
 });
 
 test("each key vibrates when vibration is on", async () => {
