@@ -4,10 +4,11 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
+import { launchChromium } from "@/dev/launch-chromium";
 import { type Paper, PAPERS } from "@/shared/reports/paper";
 import { renderReportHtml } from "@/shared/reports/report-html";
 import { formatReportText, REPORT_DISCLAIMER } from "@/shared/reports/report-text";
-import { type Browser, chromium } from "playwright-core";
+import type { Browser } from "playwright-core";
 
 import { PDF_CASES, type PdfCase } from "./cases";
 
@@ -76,8 +77,7 @@ function checkRows(pages: readonly string[], { report }: PdfCase): void {
 
 before(async () => {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-  browser = await chromium.launch({ executablePath });
+  browser = await launchChromium();
 });
 
 after(() => browser.close());

@@ -1,3 +1,5 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const reportPreviewFeature: Feature = { screens: {} };
+import { ReportPreviewScreen } from "./screens/report-preview-screen";
+
+export const reportPreviewFeature: Feature = { screens: { ReportPreview: ReportPreviewScreen } };

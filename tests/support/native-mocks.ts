@@ -47,6 +47,10 @@ jest.mock("expo-clipboard", () => {
   };
 });
 
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
 jest.mock("expo-network", () => ({
   useNetworkState: jest.requireActual("./network-state").useNetworkState,
 }));
