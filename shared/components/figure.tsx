@@ -13,6 +13,8 @@ import { Text } from "./text";
 import { useMeasuredWidth } from "./use-measured-width";
 
 const MIN_FONT_SIZE = 12;
+/** The largest figures are legible already; scaled further, they would push the keys off screen. */
+const MAX_FONT_SIZE = 56;
 const MAX_FONT_SCALE = 2;
 const MENU_ACTIONS = [{ name: "longpress", label: "Copy or store in memory" }];
 
@@ -43,7 +45,7 @@ export function Figure({
 }: FigureProps): ReactElement {
   const [width, handleLayout] = useMeasuredWidth();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const preferredSize = TEXT_STYLES[variant].fontSize * fontScale;
+  const preferredSize = Math.min(TEXT_STYLES[variant].fontSize * fontScale, MAX_FONT_SIZE);
   const fittingSize = ((width ?? Infinity) - 1) / (text.length * MONO_GLYPH_WIDTH);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
   const openMenu = (): void => openFigureMenu({ label, text, value });

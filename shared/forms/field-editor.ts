@@ -12,6 +12,8 @@ export interface FieldEditor {
    * as id; "-", "*" and "/" map to "−", "×" and "÷" where the pad has no such key.
    */
   readonly keyRows: readonly (readonly KeyDefinition[])[];
+  /** Overrides that mapping for hardware keys. The id need not be on the pad. */
+  readonly keyIdByCharacter?: Readonly<Record<string, string>>;
   /** Whether `keyId` continues the value of a newly focused field. Any other key replaces it. */
   readonly continuesValue: (keyId: string) => boolean;
   readonly applyKey: (value: FieldValue, keyId: string) => FieldValue;

@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactElement } from "react";
-import { TextInput, useWindowDimensions } from "react-native";
+import { Keyboard, TextInput, useWindowDimensions } from "react-native";
 
 import {
   MIN_TOUCH_SIZE,
@@ -27,7 +27,7 @@ const CARET_WIDTH = 4;
 export interface NumberInputProps extends FieldBinding {
   /** The spoken name. */
   readonly label: string;
-  /** Must keep its identity between renders. */
+  /** A constant: a new identity reconnects the pad. */
   readonly editor?: FieldEditor;
   /** Shown in place of the editor's formatting, as for a solved result. */
   readonly displayText?: string;
@@ -56,6 +56,8 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   useEffect(() => {
     if (!isActive) return;
     const input = inputRef.current;
+    // Android leaves the system keyboard open when focus moves here from a text field.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     input?.focus();
     revealField(input);
     return () => {

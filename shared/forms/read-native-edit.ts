@@ -23,7 +23,9 @@ function readCharacter(character: string, editor: FieldEditor, separator: Separa
     };
   }
   const keyIds = editor.keyRows.flat().map((key) => key.id);
-  const keyId = [character, KEY_ID_BY_CHARACTER[character]].find((id) => keyIds.includes(id));
+  const keyId =
+    editor.keyIdByCharacter?.[character] ??
+    [character, KEY_ID_BY_CHARACTER[character]].find((id) => keyIds.includes(id));
   if (keyId !== undefined) return { kind: "key", keyId };
   return { kind: "rejected", message: `“${character}” cannot be typed here.` };
 }

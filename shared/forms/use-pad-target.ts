@@ -116,9 +116,7 @@ export function readPastedText(
   const pastedValue = editor.insertText(value, trimmedText, getSettings().separator);
   if (pastedValue === null) {
     const excerpt = trimmedText.length > 24 ? `${trimmedText.slice(0, 24)}…` : trimmedText;
-    showErrorToast(
-      excerpt === "" ? "There is nothing to paste." : `Could not read “${excerpt}” as a number.`,
-    );
+    showErrorToast(excerpt === "" ? "There is nothing to paste." : `Could not read “${excerpt}”.`);
   }
   return pastedValue;
 }
@@ -143,10 +141,16 @@ export function usePadTarget(editor: FieldEditor, field: FieldBinding): PadConne
     return () => {
       connection.current = null;
       setIsSelected(true);
+    };
+  }, [editor, id, isActive]);
+
+  useEffect(() => {
+    if (!isActive) return;
+    return () => {
       // The field was unmounted or recycled while it was active.
       if (useNumberPadStore.getState().activeFieldId === id) closeNumberPad();
     };
-  }, [editor, id, isActive]);
+  }, [id, isActive]);
 
   return { isActive, isSelected };
 }
