@@ -48,3 +48,7 @@ export function setMemoryValue(index: number, value: number | null): void {
   const register = { id: `M${index}`, index, value: String(value), updatedAt };
   memory.setValue([...others, registerSchema.parse(register)]);
 }
+
+export function clearMemory(): void {
+  memory.setValue([]);
+}

@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
@@ -9,7 +8,6 @@ import { createPayload, loadPayload } from "./payloads";
 import { createCollection, type PersistedCollection } from "./persisted-collection";
 import type { PersistedValueOptions } from "./persisted-value";
 import { showFaultToast } from "./storage-faults";
-import { flushWrites } from "./write-queue";
 
 export const SAVE_DELAY_MS = 1500;
 
@@ -33,13 +31,9 @@ const pointerSchema = z
   .nullable();
 type Pointer = { readonly version: number; readonly payload: PayloadReference } | null;
 
-AppState.addEventListener("change", (state) => {
-  if (state !== "active") void flushWrites();
-});
-
 /**
  * Creates a store of one large value that is edited in place. It is read on first use, not at
- * launch, and written once edits pause or the app leaves the foreground.
+ * launch, and written once edits pause or `flushWrites` is called.
  *
  * ```ts
  * const workingSet = createPersistedLargeValue({ name, label, version: 1, schema, getDefault });

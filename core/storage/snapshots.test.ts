@@ -102,6 +102,7 @@ test("a launch that cannot read the journal writes nothing, and the next one com
   const storage = await createSampleStorage(OLD_STATE);
   storage.remainingWriteCount = snapshot.payloads.size + snapshot.documents.size + 1;
   await restore();
+  await flushWrites();
   storage.remainingWriteCount = Infinity;
   storage.isReadFailing = (key) => key === getDocumentKey("restore-journal");
   await restartSampleStores();

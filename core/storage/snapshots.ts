@@ -39,8 +39,9 @@ export async function restoreSnapshot(
       await writeJournal(snapshot);
       await reloadCollections(collections);
     });
-  } finally {
-    // Replays the journal, or removes the payloads of the failed attempt.
+  } catch (error) {
+    // Removes the payloads of the failed attempt.
     await flushWrites();
+    throw error;
   }
 }

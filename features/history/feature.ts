@@ -1,3 +1,5 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const historyFeature: Feature = { screens: {} };
+import { HistoryScreen } from "./screens/history-screen";
+
+export const historyFeature: Feature = { screens: { History: HistoryScreen } };

@@ -1,3 +1,5 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const memoryFeature: Feature = { screens: {} };
+import { MemoryScreen } from "./screens/memory-screen";
+
+export const memoryFeature: Feature = { screens: { Memory: MemoryScreen } };

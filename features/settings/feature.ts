@@ -1,3 +1,5 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const settingsFeature: Feature = { screens: {} };
+import { SettingsScreen } from "./screens/settings-screen";
+
+export const settingsFeature: Feature = { screens: { Settings: SettingsScreen } };

@@ -1,15 +1,16 @@
+import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
 import type { Report } from "@/shared/reports/report";
 import type { HistoryEntry } from "@/stores/history-store";
 
-import { type HistoryFilter, TOOL_DETAILS } from "./tool-details";
+import { FILTER_LABELS, type HistorySearch } from "./search-history";
 
 /** Returns the report of `entries`, which are the result of `search`. */
 export function buildHistoryReport(
   entries: readonly HistoryEntry[],
-  search: { readonly query: string; readonly filter: HistoryFilter },
+  search: HistorySearch,
 ): Report {
   const query = search.query.trim();
-  const scope = search.filter === "All" ? "All tools" : search.filter;
+  const scope = search.filter === "all" ? "All tools" : FILTER_LABELS[search.filter];
   return {
     title: "History",
     subtitle: query === "" ? scope : `${scope}, matching “${query}”`,
@@ -23,7 +24,7 @@ export function buildHistoryReport(
       ],
       rows: entries.map(({ createdAt, tool, summaryParts }) => [
         Date.parse(createdAt),
-        TOOL_DETAILS[tool].label,
+        TOOL_CATALOG[tool].title,
         summaryParts,
       ]),
     },

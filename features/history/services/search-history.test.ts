@@ -29,7 +29,7 @@ const ENTRIES = [
 ];
 
 function findTools(query: string, format = PERIOD): string[] {
-  return searchHistory(ENTRIES, { query, filter: "All" }, format).map(({ tool }) => tool);
+  return searchHistory(ENTRIES, { query, filter: "all" }, format).map(({ tool }) => tool);
 }
 
 test.each(["1199.10", "1,199.10", "-1199.1", "−1,199.10", "$1199", "119", "1199.", "1199.101"])(
@@ -62,7 +62,7 @@ test.each([
 });
 
 test("a filter keeps the tools of its tab", () => {
-  const matches = searchHistory(ENTRIES, { query: "", filter: "Finance" }, PERIOD);
+  const matches = searchHistory(ENTRIES, { query: "", filter: "FinanceTab" }, PERIOD);
 
   expect(matches.map(({ tool }) => tool)).toEqual(["tvm", "cashflow"]);
 });
@@ -79,7 +79,7 @@ test("an amount is found by the text that is displayed, in any format", () => {
       const entries = [createEntry("tvm", [{ value, style: "amount" }])];
       const query = formatNumber(value, numberFormat);
 
-      expect(searchHistory(entries, { query, filter: "All" }, numberFormat)).toHaveLength(1);
+      expect(searchHistory(entries, { query, filter: "all" }, numberFormat)).toHaveLength(1);
     }),
     { seed: 1, numRuns: 500 },
   );

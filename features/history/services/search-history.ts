@@ -1,8 +1,32 @@
 import type { NumberFormat } from "@/config/settings-types";
+import { TOOL_KINDS, type ToolKind } from "@/config/tool-kinds";
+import { MAIN_ROUTE_TABS } from "@/core/navigation/routes";
 import { roundHalfAwayFromZero } from "@/shared/math/rounding";
+import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
 import type { HistoryEntry } from "@/stores/history-store";
 
-import { type HistoryFilter, TOOL_DETAILS } from "./tool-details";
+export const FILTER_LABELS = {
+  all: "All",
+  CalculatorTab: "Calculator",
+  FinanceTab: "Finance",
+  StatsTab: "Stats",
+  ScalesTab: "Scales",
+} as const;
+
+export type HistoryFilter = keyof typeof FILTER_LABELS;
+
+export interface HistorySearch {
+  readonly query: string;
+  readonly filter: HistoryFilter;
+}
+
+/** Words that find a tool besides its title. */
+const TOOL_KEYWORDS: Partial<Record<ToolKind, string>> = {
+  keypad: "keypad",
+  tvm: "TVM",
+  stats1: "stats",
+  stats2: "stats regression",
+};
 
 /** A query word read as a number, without its sign. */
 interface TypedNumber {
@@ -55,9 +79,9 @@ function createNumberTest(
 function createWordTest(word: string, format: NumberFormat): (entry: HistoryEntry) => boolean {
   const pattern = new RegExp(word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i");
   const numberTests = readNumbers(word, format).map((typed) => createNumberTest(typed, format));
-  const matchingTools = Object.entries(TOOL_DETAILS)
-    .filter(([, { label, keywords }]) => pattern.test(`${label} ${keywords}`))
-    .map(([tool]) => tool);
+  const matchingTools = TOOL_KINDS.filter((tool) =>
+    pattern.test(`${TOOL_CATALOG[tool].title} ${TOOL_KEYWORDS[tool] ?? ""}`),
+  );
 
   return ({ tool, summary, summaryParts }) =>
     matchingTools.includes(tool) ||
@@ -73,14 +97,13 @@ function createWordTest(word: string, format: NumberFormat): (entry: HistoryEntr
  */
 export function searchHistory(
   entries: readonly HistoryEntry[],
-  { query, filter }: { readonly query: string; readonly filter: HistoryFilter },
+  { query, filter }: HistorySearch,
   format: NumberFormat,
 ): readonly HistoryEntry[] {
-  const words = query.split(/\s+/).filter((word) => word !== "");
-  return words
-    .map((word) => createWordTest(word, format))
-    .reduce(
-      (matches, isMatch) => matches.filter(isMatch),
-      filter === "All" ? entries : entries.filter(({ tool }) => TOOL_DETAILS[tool].tab === filter),
-    );
+  const wordTests = (query.match(/\S+/g) ?? []).map((word) => createWordTest(word, format));
+  return entries.filter(
+    (entry) =>
+      (filter === "all" || MAIN_ROUTE_TABS[TOOL_CATALOG[entry.tool].route] === filter) &&
+      wordTests.every((isMatch) => isMatch(entry)),
+  );
 }

@@ -14,7 +14,7 @@ const FILE_PREFIX = `{"format":"${FORMAT_NAME}"`;
 export type BackupError = "notBackup" | "incomplete" | "damaged" | "newer" | "tooLarge";
 
 export interface BackupItem {
-  readonly label: string;
+  readonly collection: PersistedCollection;
   /** Absent unless the kind is a list. */
   readonly recordCount?: number;
 }
@@ -70,12 +70,13 @@ function parseBody(
 
   const items: BackupItem[] = [];
   const documentTexts = new Map<string, string>();
-  for (const { name, label, inspect } of collections.filter(({ name }) => name in documents)) {
+  for (const collection of collections.filter(({ name }) => name in documents)) {
+    const { name, inspect } = collection;
     const text = JSON.stringify(documents[name]);
     if (countBytes(text) > MAX_VALUE_BYTES) return "tooLarge";
     const { fault, recordCount } = inspect(text);
     if (fault !== null) return fault === "newer" ? "newer" : "damaged";
-    items.push({ label, recordCount });
+    items.push({ collection, recordCount });
     documentTexts.set(name, text);
   }
   if (items.length === 0) return "damaged";

@@ -20,7 +20,10 @@ beforeEach(async () => {
 test("a backup parses to the snapshot that it was made from", async () => {
   expect(parseBackup(backupText, SAMPLE_COLLECTIONS)).toEqual({
     createdAt: "2027-01-10T09:30:00.000Z",
-    items: [{ label: "Sets", recordCount: 2 }, { label: "Rate" }],
+    items: [
+      { collection: SAMPLE_COLLECTIONS[0], recordCount: 2 },
+      { collection: SAMPLE_COLLECTIONS[1] },
+    ],
     snapshot: await readSnapshot(SAMPLE_COLLECTIONS),
   });
 });
