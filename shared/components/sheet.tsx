@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -42,6 +42,8 @@ interface SheetProps {
 /** A modal bottom sheet, as tall as its content. It rises above the number pad and the keyboard. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
+  // The portal host renders all sheets as siblings, so their keys must differ.
+  const sheetId = useId();
   const [wasOpen, setWasOpen] = useState(false);
   const [openingCount, setOpeningCount] = useState(0);
   const [completedClosingCount, setCompletedClosingCount] = useState(0);
@@ -72,7 +74,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!isOpen && !isClosing) return null;
   return (
     <Portal>
-      <SheetFrame key={openingCount} {...props} />
+      <SheetFrame key={`${sheetId}-${openingCount}`} {...props} />
     </Portal>
   );
 }
