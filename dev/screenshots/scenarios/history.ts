@@ -36,10 +36,14 @@ async function swipeLeft(app: AppDriver, label: RegExp): Promise<void> {
   const box = await app.findByLabel(label).boundingBox();
   if (box === null) throw new Error(`No visible row has label ${label}`);
   const y = box.y + box.height / 2;
-  await app.page.mouse.move(box.x + 260, y);
-  await app.page.mouse.down();
-  await app.page.mouse.move(box.x + 140, y, { steps: 10 });
-  await app.page.mouse.up();
+  // Touch events, because a mouse drag ends with a click on the row.
+  const session = await app.page.context().newCDPSession(app.page);
+  for (let distance = 0; distance <= 120; distance += 12) {
+    const type = distance === 0 ? "touchStart" : "touchMove";
+    const touchPoints = [{ x: box.x + 260 - distance, y }];
+    await session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 export const scenarios: Scenario[] = [

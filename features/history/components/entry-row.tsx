@@ -79,9 +79,7 @@ export const EntryRow = memo(function EntryRow({
                   {time}
                 </Text>
               </Row>
-              <Text variant="smallFigure" fontSize={14}>
-                {summary}
-              </Text>
+              <Summary text={summary} />
             </Column>
           </Row>
         </Touchable>
@@ -89,3 +87,17 @@ export const EntryRow = memo(function EntryRow({
     </Column>
   );
 });
+
+/** Wraps between clauses first, so that a figure stays beside its name. */
+function Summary({ text }: { readonly text: string }): ReactElement {
+  const clauses = text.split(" · ");
+  return (
+    <Row flexWrap="wrap" columnGap="$sm">
+      {clauses.map((clause, index) => (
+        <Text key={index} variant="smallFigure" fontSize={14} flexShrink={1}>
+          {index < clauses.length - 1 ? `${clause}\u00a0·` : clause}
+        </Text>
+      ))}
+    </Row>
+  );
+}

@@ -19,7 +19,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0 }}
-      contentContainerStyle={{ gap: 6, paddingHorizontal: SPACING.lg }}
+      contentContainerStyle={{ gap: SPACING.xs, paddingHorizontal: SPACING.lg }}
     >
       {FILTERS.map((option) => (
         <Chip

@@ -42,7 +42,7 @@ export function HistoryScreen(): ReactElement {
         <EmptyHistory />
       ) : (
         <>
-          <Column flexDirection={isWide ? "row" : "column"} gap="$xs" paddingTop="$xs">
+          <Column flexDirection={isWide ? "row" : "column"} gap="$xs" paddingVertical="$xs">
             <Column flexGrow={isWide ? 1 : 0} paddingHorizontal="$lg">
               <SearchField query={search.query} onChange={setQuery} />
             </Column>
@@ -64,7 +64,7 @@ export function HistoryScreen(): ReactElement {
       <ConfirmationSheet
         isOpen={openSheet === "delete"}
         title="Delete all history?"
-        message="This deletes every calculation in History, also those that a search hides, and cannot be undone. Memory and your saved lists, data sets and scales stay."
+        message="This deletes every calculation, whatever the search, and cannot be undone. Memory and saved items stay."
         confirmLabel="Delete all"
         onClose={closeSheet}
         onConfirm={() => {
