@@ -46,13 +46,12 @@ export function findSavedSet(id: string | null): SavedSet | undefined {
 export function saveDataSet(dataSet: DataSet, name: string, id: string | null): string {
   const previous = findSavedSet(id);
   const updatedAt = new Date().toISOString();
-  const { complete, incomplete } = countRows(dataSet);
   const savedSet: SavedSet = {
     id: previous?.id ?? randomUUID(),
     name,
     kind: dataSet.kind,
     hasFrequencies: dataSet.hasFrequencies,
-    rowCount: complete + incomplete,
+    rowCount: countRows(dataSet).total,
     rows: createPayload(dataSet.rows),
     createdAt: previous?.createdAt ?? updatedAt,
     updatedAt,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { create } from "zustand";
 
 import { createPersistedLargeValue } from "@/core/storage/persisted-large-value";
 
@@ -45,6 +46,9 @@ export const useIsWorkingSetLoaded = workingSet.useIsLoaded;
 export const loadWorkingSet = workingSet.loadValue;
 export const getWorkingSet = workingSet.getValue;
 export const setWorkingSet = workingSet.setValue;
+
+/** Counts the times that other rows replaced the working set, so that the editor can start afresh. */
+export const useReplacementCount = create<number>(() => 0);
 
 /** Selects from the empty set until the stored one is loaded. */
 export function useWorkingSet<T>(select: (workingSet: WorkingSet) => T): T {

@@ -3,8 +3,10 @@ import type { Report, ReportChart, ReportField, ReportTable } from "@/shared/rep
 import { ROW_NUMBER_HEADER } from "@/shared/tables/table";
 
 import type { Analysis } from "./analyze-data-set";
+import { createChartModel } from "./chart-model";
 import { createDataSet, getColumnKeys } from "./data-set";
 import {
+  COLUMN_LABELS,
   describeEquation,
   describeIncompleteRows,
   describeSampleSize,
@@ -16,35 +18,27 @@ import {
   type Statistic,
   toTextPart,
 } from "./describe-analysis";
-import { calculateBins, createHistogram } from "./histogram";
-import { type Coordinates, createScatterPlot } from "./scatter-plot";
+import type { Coordinates } from "./scatter-plot";
 
 const CHART_HEIGHT = 280;
+const LINE_LEGEND = [
+  { label: "Points", color: "primary" },
+  { label: "Line of best fit", color: "accentFill" },
+] as const;
 
 function toField(statistic: Statistic): ReportField {
   return { label: statistic.label, value: toTextPart(statistic) };
 }
 
 function buildChart(analysis: Analysis, forecasts: readonly Coordinates[]): ReportChart {
-  if (analysis.kind === "one") {
-    return {
-      title: "Histogram",
-      height: CHART_HEIGHT,
-      renderSvg: (options) => createHistogram(calculateBins(analysis), null, options).svg,
-    };
-  }
-  const lineLegend = { label: "Line of best fit", color: "accentFill" } as const;
-  return {
-    title: "Scatter plot",
-    height: CHART_HEIGHT,
-    legend: [{ label: "Points", color: "primary" }, ...(analysis.regression ? [lineLegend] : [])],
-    renderSvg: (options) => createScatterPlot(analysis, forecasts, options).svg,
-  };
+  const { title, renderSvg } = createChartModel(analysis, forecasts);
+  const hasLine = analysis.kind === "two" && analysis.regression !== null;
+  return { title, height: CHART_HEIGHT, legend: hasLine ? LINE_LEGEND : undefined, renderSvg };
 }
 
 function buildTable({ kind, points }: Analysis): ReportTable {
   const keys = getColumnKeys(createDataSet(kind, points));
-  const headers = [ROW_NUMBER_HEADER, ...keys.map((key) => (key === "freq" ? "Frequency" : key))];
+  const headers = [ROW_NUMBER_HEADER, ...keys.map((key) => COLUMN_LABELS[key])];
   return {
     columns: headers.map((header) => ({ header, style: "plain" })),
     // Only a frequency can be absent from a complete point.

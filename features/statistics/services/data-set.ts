@@ -9,6 +9,12 @@ export interface DataSet {
 
 export type DataSetShape = Pick<DataSet, "kind" | "hasFrequencies">;
 
+interface RowCounts {
+  readonly complete: number;
+  readonly incomplete: number;
+  readonly total: number;
+}
+
 export function getColumnKeys({ kind, hasFrequencies }: DataSetShape): ColumnKey[] {
   const keys: ColumnKey[] = kind === "two" ? ["x", "y"] : ["x"];
   return hasFrequencies ? [...keys, "freq"] : keys;
@@ -27,22 +33,30 @@ export function isIncompleteRow(row: DataRow, kind: DataSetKind): boolean {
   return !isCompleteRow(row, kind) && !isBlankRow(row);
 }
 
-export function countRows({ kind, rows }: DataSet): { complete: number; incomplete: number } {
+/** Counts the rows that are not blank. */
+export function countRows({ kind, rows }: DataSet): RowCounts {
   let complete = 0;
   let incomplete = 0;
   for (let index = 0; index < rows.length; index += 1) {
     if (isCompleteRow(rows[index], kind)) complete += 1;
     else if (!isBlankRow(rows[index])) incomplete += 1;
   }
-  return { complete, incomplete };
+  return { complete, incomplete, total: complete + incomplete };
+}
+
+function isCountedRow(row: DataRow, { kind, hasFrequencies }: DataSetShape): row is DataPoint {
+  return isCompleteRow(row, kind) && !(hasFrequencies && row.freq === 0);
+}
+
+export function hasPoints(dataSet: DataSet): boolean {
+  return dataSet.rows.some((row) => isCountedRow(row, dataSet));
 }
 
 /** Returns the complete rows with the values of the visible columns. A frequency of 0 omits a row. */
-export function selectPoints({ kind, hasFrequencies, rows }: DataSet): DataPoint[] {
+export function selectPoints(dataSet: DataSet): DataPoint[] {
+  const { kind, hasFrequencies, rows } = dataSet;
   return rows
-    .filter(
-      (row): row is DataPoint => isCompleteRow(row, kind) && !(hasFrequencies && row.freq === 0),
-    )
+    .filter((row) => isCountedRow(row, dataSet))
     .map(({ x, y, freq }) => ({
       x,
       y: kind === "two" ? y : undefined,
@@ -66,7 +80,7 @@ export function isSameDataSet(a: DataSet, b: DataSet): boolean {
   );
 }
 
-/** Sets one cell. `rowIndex` may be the row count, which appends a row. Drops trailing blank rows. */
+/** Sets one cell. `rowIndex` may be the row count, which appends a row. Clearing the last row removes it. */
 export function setCellValue(
   rows: readonly DataRow[],
   rowIndex: number,
@@ -75,8 +89,7 @@ export function setCellValue(
 ): readonly DataRow[] {
   if (rows[rowIndex]?.[column] === value) return rows;
   const nextRows = rows.slice();
-  while (nextRows.length < rowIndex) nextRows.push({});
   nextRows[rowIndex] = { ...rows[rowIndex], [column]: value };
-  while (nextRows.length > 0 && isBlankRow(nextRows[nextRows.length - 1])) nextRows.pop();
+  if (rowIndex === rows.length - 1 && isBlankRow(nextRows[rowIndex])) nextRows.pop();
   return nextRows;
 }

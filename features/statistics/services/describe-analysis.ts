@@ -3,6 +3,7 @@ import { MINUS_SIGN, NO_VALUE } from "@/shared/format/format-number";
 
 import type { Analysis, TwoVariableAnalysis } from "./analyze-data-set";
 import type { SummaryStatistics } from "./calculate-summary-statistics";
+import type { ColumnKey, DataSetKind, Variable } from "./data-point";
 import type { LinearRegression } from "./fit-linear-regression";
 
 export interface Statistic {
@@ -11,6 +12,17 @@ export interface Statistic {
   readonly value: number | null;
   readonly style: NumberStyle;
 }
+
+export const KIND_LABELS: Readonly<Record<DataSetKind, string>> = {
+  one: "1 variable",
+  two: "2 variables",
+};
+
+export const COLUMN_LABELS: Readonly<Record<ColumnKey, string>> = {
+  x: "x",
+  y: "y",
+  freq: "Frequency",
+};
 
 export const QUARTILE_METHOD_NOTE =
   "Quartiles use the inclusive method, like QUARTILE.INC in a spreadsheet.";
@@ -28,18 +40,25 @@ const SUMMARY_LABELS: readonly (readonly [keyof SummaryStatistics, string])[] = 
   ["thirdQuartile", "Upper quartile"],
   ["max", "Maximum"],
   ["range", "Range"],
-  ["sum", "Sum Σ"],
-  ["sumOfSquares", "Sum of squares Σ²"],
+  ["sum", "Sum"],
+  ["sumOfSquares", "Squares"],
 ];
 
 export function toTextPart({ value, style }: Omit<Statistic, "label">): TextPart {
   return value === null ? NO_VALUE : { value, style };
 }
 
-/** `symbol` names the variable in the sums' labels, as in "Sum Σx". */
-export function listSummaryStatistics(summary: SummaryStatistics, symbol: string): Statistic[] {
+/** The sums' labels end in their notation for `variables`, as in "Sum Σx". */
+export function listSummaryStatistics(
+  summary: SummaryStatistics,
+  ...variables: Variable[]
+): Statistic[] {
+  const notations: Partial<Record<keyof SummaryStatistics, string>> = {
+    sum: variables.map((variable) => ` Σ${variable}`).join(),
+    sumOfSquares: variables.map((variable) => ` Σ${variable}²`).join(),
+  };
   return SUMMARY_LABELS.map(([key, label]) => ({
-    label: label.replace("Σ", `Σ${symbol}`),
+    label: label + (notations[key] ?? ""),
     value: summary[key],
     style: key === "sampleSize" ? "plain" : "significant",
   }));

@@ -15,7 +15,7 @@ export interface Bin {
 }
 
 export interface Histogram {
-  readonly svg: string;
+  readonly renderSvg: (selectedIndex?: number) => string;
   /** Returns the index of the bin at a distance from the chart's left edge, or null. */
   readonly findBinIndex: (positionX: number) => number | null;
 }
@@ -53,11 +53,7 @@ export function calculateBins(analysis: Analysis): Bin[] {
   return pairs(edges).map(([start, end], index) => ({ start, end, count: counts[index] }));
 }
 
-export function createHistogram(
-  bins: readonly Bin[],
-  selectedIndex: number | null,
-  options: ChartOptions,
-): Histogram {
+export function createHistogram(bins: readonly Bin[], options: ChartOptions): Histogram {
   const { colors } = options;
   const edges = [bins[0].start, ...bins.map((bin) => bin.end)];
   const { markup, plotArea, scaleX, scaleY } = createCartesianFrame(
@@ -68,7 +64,7 @@ export function createHistogram(
     options,
   );
 
-  const bars = bins.map(({ start, end, count }, index) => {
+  function renderBar({ start, end, count }: Bin, isSelected: boolean): string {
     if (count === 0) return "";
     const height = Math.max(MIN_BAR_HEIGHT, plotArea.bottom - scaleY(count));
     return renderSvgElement("rect", {
@@ -77,9 +73,14 @@ export function createHistogram(
       width: Math.max(1, scaleX(end) - scaleX(start) - BAR_GAP),
       height,
       rx: 3,
-      fill: index === selectedIndex ? colors.accentFill : colors.primary,
+      fill: isSelected ? colors.accentFill : colors.primary,
     });
-  });
+  }
+
+  function renderSvg(selectedIndex?: number): string {
+    const bars = bins.map((bin, index) => renderBar(bin, index === selectedIndex));
+    return renderSvgDocument(options, [markup, ...bars]);
+  }
 
   function findBinIndex(positionX: number): number | null {
     const index = bins.findIndex(
@@ -88,5 +89,5 @@ export function createHistogram(
     return index === -1 ? null : index;
   }
 
-  return { svg: renderSvgDocument(options, [markup, ...bars]), findBinIndex };
+  return { renderSvg, findBinIndex };
 }

@@ -4,7 +4,7 @@ import { MAX_IMPORT_BYTES } from "@/config/limits";
 import { SEPARATORS } from "@/config/settings-types";
 import { formatNumber } from "@/shared/format/format-number";
 
-import { parsePointTable } from "./parse-point-table";
+import { assignColumn, parsePointTable, type PointTable } from "./parse-point-table";
 
 const PAIRS = [
   { x: 1.5, y: 1200 },
@@ -238,4 +238,20 @@ test("arbitrary text gives points or a message", () => {
     }),
     { seed: 1, numRuns: 3000 },
   );
+});
+
+describe("assignColumn", () => {
+  const { layout } = parsePointTable("1\t2\n3\t4", "period") as PointTable;
+
+  test("giving x the column of y swaps them", () => {
+    expect(assignColumn(layout, "x", 1)).toEqual({ x: 1, y: 0 });
+  });
+
+  test("giving the frequency the column of y leaves one variable", () => {
+    expect(assignColumn(layout, "freq", 1)).toEqual({ x: 0, freq: 1 });
+  });
+
+  test("giving the frequency the column of x moves x", () => {
+    expect(assignColumn(layout, "freq", 0)).toEqual({ x: 1, freq: 0 });
+  });
 });

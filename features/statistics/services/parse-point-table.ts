@@ -11,6 +11,7 @@ import {
 import { catchTableError, TableError, type TableFailure } from "@/shared/tables/table-error";
 
 import { type ColumnKey, type DataRow, getValueError } from "./data-point";
+import type { DataSet } from "./data-set";
 
 /** The index of the table column that each value is read from. */
 export interface ColumnMapping {
@@ -129,4 +130,33 @@ export function parsePointTable(
     const layout = getLayout(table, choices.mapping);
     return { layout, ...catchTableError(() => readPoints(table, layout, separator, choices)) };
   });
+}
+
+export function toDataSet({ points, layout: { mapping } }: PointTable): DataSet {
+  return {
+    kind: mapping.y === undefined ? "one" : "two",
+    hasFrequencies: mapping.freq !== undefined,
+    rows: points,
+  };
+}
+
+/**
+ * Maps `key` to a column, of two or more. The value that had this column takes the previous column
+ * of `key`, and x is never left without one.
+ */
+export function assignColumn(
+  { columns, mapping }: TableLayout,
+  key: ColumnKey,
+  columnIndex: number | undefined,
+): ColumnMapping {
+  const reassign = (other: ColumnKey): number | undefined => {
+    if (other === key) return columnIndex;
+    const isDisplaced = columnIndex !== undefined && mapping[other] === columnIndex;
+    return isDisplaced ? mapping[key] : mapping[other];
+  };
+  const x = reassign("x") ?? columns.find(({ index }) => index !== columnIndex)?.index ?? mapping.x;
+  const [y, freq] = [reassign("y"), reassign("freq")].map((index) =>
+    index === x ? undefined : index,
+  );
+  return { x, y, freq };
 }

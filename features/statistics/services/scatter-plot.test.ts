@@ -40,11 +40,13 @@ test.each<[string, (step: number) => Coordinates]>([
   ["offset", (step) => ({ x: 1e9 + step, y: 2 * step })],
   ["constant y", (step) => ({ x: step, y: 0.1 })],
 ])("the line passes through collinear %s values", (_name, getPoint) => {
-  expect(getMaxDistanceToLine(plotPoints(createLinePoints(getPoint)).svg)).toBeLessThan(0.2);
+  expect(getMaxDistanceToLine(plotPoints(createLinePoints(getPoint)).renderSvg())).toBeLessThan(
+    0.2,
+  );
 });
 
 test("identical points are drawn inside the chart, without a line", () => {
-  const { svg } = plotPoints(createLinePoints(() => ({ x: 5, y: 0 })));
+  const svg = plotPoints(createLinePoints(() => ({ x: 5, y: 0 }))).renderSvg();
 
   expect(readPointPositions(svg).filter(isInsideChart)).toHaveLength(3);
   expect(svg).not.toContain("fitted-line");
@@ -53,7 +55,7 @@ test("identical points are drawn inside the chart, without a line", () => {
 test("5,000 points take fewer than 30 elements", () => {
   const points = Array.from({ length: 5000 }, (_, index) => ({ x: index, y: index % 7 }));
 
-  expect(plotPoints(points).svg.split("</").length).toBeLessThan(30);
+  expect(plotPoints(points).renderSvg().split("</").length).toBeLessThan(30);
 });
 
 test("the axes extend to a distant forecast", () => {
@@ -80,7 +82,7 @@ test("points and line stay inside the chart", () => {
   });
   fc.assert(
     fc.property(points, (randomPoints) => {
-      const { svg } = plotPoints(randomPoints);
+      const svg = plotPoints(randomPoints).renderSvg();
 
       expect([...readPointPositions(svg), ...readLineEnds(svg)].every(isInsideChart)).toBe(true);
     }),

@@ -13,7 +13,7 @@ export interface Coordinates {
 }
 
 export interface ScatterPlot {
-  readonly svg: string;
+  readonly renderSvg: (selectedIndex?: number) => string;
   /** Returns where a point is drawn, from the chart's top left corner. */
   readonly locatePoint: (point: DataPoint) => Coordinates;
   /** Returns the index of the point drawn nearest to `position`, or null if none is near. */
@@ -22,6 +22,7 @@ export interface ScatterPlot {
 
 const MAX_TAP_DISTANCE = 32;
 const FORECAST_RADIUS = 5;
+const SELECTION_RADIUS = 8;
 const MAX_SPARSE_POINT_COUNT = 50;
 /** The points' path has integer coordinates in this unit, since integers are printed fastest. */
 const PATH_UNITS_PER_POINT = 10;
@@ -111,23 +112,33 @@ export function createScatterPlot(
     return nearestIndex;
   }
 
-  const line = regression === null ? "" : renderLine(regression, frame, colors.accentFill);
-  const dots = renderPoints(points, frame, colors.primary);
-  const rings = forecasts.map(locatePoint).map((center) =>
-    renderSvgElement("circle", {
+  function renderRing(point: DataPoint, r: number, fill: string, stroke: string): string {
+    const center = locatePoint(point);
+    return renderSvgElement("circle", {
       cx: center.x,
       cy: center.y,
-      r: FORECAST_RADIUS,
-      fill: colors.surface,
-      stroke: colors.accentText,
+      r,
+      fill,
+      stroke,
       "stroke-width": 2,
-    }),
-  );
-  // A dense cloud would hide a line that is drawn under it.
-  const layers = points.length <= MAX_SPARSE_POINT_COUNT ? [line, dots] : [dots, line];
-  return {
-    svg: renderSvgDocument(options, [frame.markup, ...layers, ...rings]),
-    locatePoint,
-    findPointIndex,
-  };
+    });
+  }
+
+  function renderSvg(selectedIndex?: number): string {
+    const line = regression === null ? "" : renderLine(regression, frame, colors.accentFill);
+    const dots = renderPoints(points, frame, colors.primary);
+    return renderSvgDocument(options, [
+      frame.markup,
+      // A dense cloud would hide a line that is drawn under it.
+      ...(points.length <= MAX_SPARSE_POINT_COUNT ? [line, dots] : [dots, line]),
+      ...forecasts.map((point) =>
+        renderRing(point, FORECAST_RADIUS, colors.surface, colors.accentText),
+      ),
+      selectedIndex === undefined
+        ? ""
+        : renderRing(points[selectedIndex], SELECTION_RADIUS, "none", colors.text),
+    ]);
+  }
+
+  return { renderSvg, locatePoint, findPointIndex };
 }
