@@ -1,3 +1,10 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const amortizationFeature: Feature = { screens: {} };
+import { LoanScreen } from "./screens/loan-screen";
+import { ScheduleScreen } from "./screens/schedule-screen";
+import { loanDraft } from "./store";
+
+export const amortizationFeature: Feature = {
+  screens: { Amortization: LoanScreen, AmortizationSchedule: ScheduleScreen },
+  collections: [loanDraft.collection],
+};

@@ -23,7 +23,7 @@ export interface Amortization {
   readonly schedule: Schedule;
   readonly yearRows: readonly YearRow[];
   readonly calendar: PaymentCalendar | null;
-  /** `null` without extra payments. */
+  /** `null` without extra payments, and where the loan without them overflows. */
   readonly savings: Savings | null;
 }
 
@@ -65,6 +65,7 @@ function findInputFailure(inputs: LoanInputs): AmortizationFailure | null {
 function calculateSavings(inputs: LoanInputs, schedule: Schedule): Savings | null {
   if (!inputs.extraPayment && !inputs.oneOffPayments?.length) return null;
   const baseline = buildSchedule({ ...inputs, extraPayment: 0, oneOffPayments: [] });
+  if (!Number.isFinite(baseline.totalPaid)) return null;
   return {
     interest: baseline.totalInterest - schedule.totalInterest,
     periodCount: baseline.rows.length - schedule.rows.length,

@@ -1,12 +1,13 @@
 import type { TextPart } from "@/config/number-styles";
+import { listPaymentOptionFields } from "@/shared/reports/payment-option-fields";
 import type { Report, ReportColumn, ReportField, ReportTable } from "@/shared/reports/report";
 import { formatReportDate } from "@/shared/reports/report-text";
 
 import type { Amortization, LoanInputs } from "./amortize-loan";
+import { AMOUNT_KEYS, AMOUNT_LABELS } from "./amount-layout";
 import {
   describeDuration,
   describeLoan,
-  describeSavings,
   listScheduleNotes,
   ROUNDING_DESCRIPTIONS,
   toAmount,
@@ -20,31 +21,23 @@ import {
 export type ScheduleView = "payment" | "year";
 
 const CHART_HEIGHT = 120;
-const AMOUNT_COLUMNS: readonly ReportColumn[] = ["Payment", "Interest", "Principal", "Balance"].map(
-  (header) => ({ header, style: "amount" }),
-);
+const AMOUNT_COLUMNS: readonly ReportColumn[] = AMOUNT_KEYS.map((key) => ({
+  header: AMOUNT_LABELS[key],
+  style: "amount",
+}));
 
 function toPlain(value: number): TextPart {
   return { value, style: "plain" };
 }
 
 function listLoanFields({ inputs, schedule, calendar }: Amortization): ReportField[] {
-  const { paymentsPerYear, compounding = paymentsPerYear, balloon } = inputs;
+  const { paymentsPerYear, balloon } = inputs;
   const rowCount = schedule.rows.length;
   const fields: ReportField[] = [
     { label: "Annual rate", value: { value: inputs.annualRatePercent, style: "plainPercent" } },
     { label: "Number of payments", value: toPlain(rowCount) },
     { label: "Term", value: describeDuration(rowCount, paymentsPerYear) },
-    { label: "Payments per year", value: toPlain(paymentsPerYear) },
-    {
-      label: "Compounding per year",
-      value: compounding === "continuous" ? "Continuous" : toPlain(compounding),
-    },
-    {
-      label: "Payments are due",
-      value:
-        inputs.paymentTiming === "begin" ? "At the start of a period" : "At the end of a period",
-    },
+    ...listPaymentOptionFields(inputs),
   ];
   if (balloon) fields.push({ label: "Balloon", value: toAmount(balloon) });
   if (calendar) {
@@ -95,7 +88,8 @@ function buildYearTable({ yearRows }: Amortization): ReportTable {
 }
 
 export function buildAmortizationReport(amortization: Amortization, view: ScheduleView): Report {
-  const { inputs, schedule, savings } = amortization;
+  const { inputs, schedule } = amortization;
+  const extraFields = listExtraFields(inputs);
   const split = getPaymentSplit(amortization);
   return {
     title: view === "year" ? "Amortization by year" : "Amortization schedule",
@@ -108,10 +102,9 @@ export function buildAmortizationReport(amortization: Amortization, view: Schedu
     ],
     sections: [
       { title: "Loan terms", fields: listLoanFields(amortization) },
-      ...(savings ? [{ title: "Extra payments", fields: listExtraFields(inputs) }] : []),
+      ...(extraFields.length > 0 ? [{ title: "Extra payments", fields: extraFields }] : []),
     ],
     notes: [
-      ...(savings ? [describeSavings(savings, inputs.paymentsPerYear)] : []),
       ...listScheduleNotes(amortization).map((note) => note.parts),
       ROUNDING_DESCRIPTIONS[inputs.roundingMode],
     ],

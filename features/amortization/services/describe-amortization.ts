@@ -1,7 +1,7 @@
 import type { StyledNumber, TextPart } from "@/config/number-styles";
 import { roundHalfAwayFromZero } from "@/shared/math/rounding";
 
-import type { Amortization, Savings } from "./amortize-loan";
+import type { Amortization, LoanInputs, Savings } from "./amortize-loan";
 import type { RoundingMode } from "./schedule-types";
 
 export interface ScheduleNote {
@@ -22,7 +22,7 @@ export function toAmount(value: number): StyledNumber {
   return { value, style: "amount" };
 }
 
-export function describeCount(count: number, noun: string): TextPart[] {
+function describeCount(count: number, noun: string): TextPart[] {
   return [{ value: count, style: "plain" }, count === 1 ? ` ${noun}` : ` ${noun}s`];
 }
 
@@ -128,7 +128,9 @@ function describeMissingDates({ inputs, calendar }: Amortization): ScheduleNote 
 
 /** Returns the facts about a schedule that its figures alone would not make obvious. */
 export function listScheduleNotes(amortization: Amortization): ScheduleNote[] {
+  const { savings, inputs } = amortization;
   return [
+    savings && { tone: "info" as const, parts: describeSavings(savings, inputs.paymentsPerYear) },
     describeShortfall(amortization),
     describeEnding(amortization),
     describeUnusedExtras(amortization),
@@ -137,13 +139,47 @@ export function listScheduleNotes(amortization: Amortization): ScheduleNote[] {
   ].filter((note) => note !== null);
 }
 
+function toShortLoanAmount({ loanAmount }: LoanInputs): StyledNumber {
+  return { value: roundHalfAwayFromZero(loanAmount, 2), style: "plain" };
+}
+
+function toShortRate({ annualRatePercent }: LoanInputs): StyledNumber {
+  return { value: roundHalfAwayFromZero(annualRatePercent, 4), style: "plainPercent" };
+}
+
 /** Returns the loan in one line: "200,000 · 6% · 360 payments". */
 export function describeLoan({ inputs, schedule }: Amortization): TextPart[] {
   return [
-    { value: roundHalfAwayFromZero(inputs.loanAmount, 2), style: "plain" },
+    toShortLoanAmount(inputs),
     " · ",
-    { value: roundHalfAwayFromZero(inputs.annualRatePercent, 4), style: "plainPercent" },
+    toShortRate(inputs),
     " · ",
     ...describeCount(schedule.rows.length, "payment"),
   ];
+}
+
+/** Returns the history summary: "360 payments of 1,199.10 · 200,000 at 6%". */
+export function summarizeAmortization({ inputs, schedule, savings }: Amortization): TextPart[] {
+  return [
+    ...describeCount(schedule.rows.length, "payment"),
+    " of ",
+    toAmount(schedule.payment),
+    " · ",
+    toShortLoanAmount(inputs),
+    " at ",
+    toShortRate(inputs),
+    ...(savings ? [" · extras save ", toAmount(savings.interest)] : []),
+  ];
+}
+
+/** Returns the extra payments in one line: "200.00 each payment · 2 one-off payments". */
+export function describeExtras(
+  extras: Pick<LoanInputs, "extraPayment" | "oneOffPayments">,
+): TextPart[] {
+  const { extraPayment, oneOffPayments = [] } = extras;
+  const recurring = extraPayment ? [toAmount(extraPayment), " each payment"] : null;
+  const oneOff =
+    oneOffPayments.length > 0 ? describeCount(oneOffPayments.length, "one-off payment") : null;
+  if (recurring && oneOff) return [...recurring, " · ", ...oneOff];
+  return recurring ?? oneOff ?? ["Optional: save interest and time"];
 }

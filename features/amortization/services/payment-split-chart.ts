@@ -61,7 +61,7 @@ export function getPaymentSplit({ schedule, yearRows, calendar }: Amortization):
     Math.round(100 * getInterestShare(bar)),
   );
   return {
-    title: isByPayment ? "Where each payment goes" : "Where each year’s payments go",
+    title: isByPayment ? "Split of each payment" : "Split of each year",
     summary: `Interest takes ${firstPercent}% of the first payments and ${lastPercent}% of the last. The rest is principal.`,
     bars,
   };

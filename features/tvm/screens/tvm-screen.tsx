@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import type { NumberFormat } from "@/config/settings-types";
+import { TvmActions } from "@/features/tvm/components/tvm-actions";
 import { TvmOptionFields } from "@/features/tvm/components/tvm-options";
 import { describeTvmSolution, formatTerm } from "@/features/tvm/services/describe-tvm";
 import type { TvmFieldName, TvmOptions } from "@/features/tvm/services/tvm-problem";
 import { DEFAULT_TVM_OPTIONS, tvmForm } from "@/features/tvm/store";
 import { tvmInputsSchema } from "@/features/tvm/validators";
-import { Button, ButtonRow } from "@/shared/components/button";
 import { Screen } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
 import { toFieldNumber } from "@/shared/forms/field-value";
@@ -73,9 +73,7 @@ export function TvmScreen(): ReactElement {
       >
         <SolverFields form={tvmForm} getNote={getTermNote} />
         <TvmOptionFields />
-        <ButtonRow>
-          <Button label="Solve" onPress={tvmForm.submit} />
-        </ButtonRow>
+        <TvmActions />
       </ScrollContent>
     </Screen>
   );
