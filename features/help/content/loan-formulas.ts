@@ -48,7 +48,8 @@ export const TVM_FORMULAS: readonly Formula[] = [
   },
   {
     title: "Total interest",
-    lines: ["Interest = abs{PV + PMT × N + FV}"],
+    lines: ["Interest = PV + PMT × N + FV"],
+note: "A negative total is interest that you pay, and a positive one is interest that you earn.",
     symbols: { ...AMOUNTS, ...PAYMENT_COUNT },
   },
 ];

@@ -4,7 +4,7 @@ import type { MathNode, MathRow } from "./parse-math";
  * The height of a node above and below the math axis, the line through fraction bars and the middle
  * of plain text. Widths are left to flexbox, which knows the font.
  */
-export interface Extent {
+interface Extent {
   readonly above: number;
   readonly below: number;
 }

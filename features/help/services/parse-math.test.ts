@@ -20,6 +20,7 @@ test.each([
   ["frac{a + 1}{b} × c", "the fraction a plus 1 over b, end fraction, times c"],
   ["x^{2} + e^{n − 1}", "x squared plus e to the power n minus 1, end exponent"],
   ["sum{t = 0}{n} CF_{t}", "the sum from t equals 0 to n of CF sub t"],
+  ["a x + ln(x)", "a times x plus natural log of open parenthesis x close parenthesis"],
   ["σ = sqrt{bar{x}}", "sigma equals the square root of x bar"],
 ])("speaks %s", (source, expected) => {
   expect(speakMath(parseMath(source))).toBe(expected);

@@ -13,7 +13,7 @@ export type MathNode =
 export type MathRow = readonly MathNode[];
 
 const ENCLOSURE_COMMANDS = ["sqrt", "abs", "bar", "hat"] as const;
-export type EnclosureType = (typeof ENCLOSURE_COMMANDS)[number] | "parentheses";
+type EnclosureType = (typeof ENCLOSURE_COMMANDS)[number] | "parentheses";
 
 const FUNCTION_NAMES = ["ln", "min", "max"];
 const OPERATORS = "=+−×÷±%";
@@ -81,4 +81,10 @@ export function parseMath(source: string): MathRow {
   const row = parseRow(tokens);
   if (tokens.length > 0) throw new Error(`Unmatched "${tokens[0]}" in source "${source}"`);
   return row;
+}
+
+/** Whether `row[index]` multiplies the node before it without a sign, as x does in "a x + b". */
+export function isImplicitFactor(row: MathRow, index: number): boolean {
+  if (index === 0 || row[index].type === "operator") return false;
+  return !["operator", "function", "sum"].includes(row[index - 1].type);
 }

@@ -1,4 +1,4 @@
-import type { MathNode, MathRow } from "./parse-math";
+import { isImplicitFactor, type MathNode, type MathRow } from "./parse-math";
 
 const SPOKEN_WORDS: Readonly<Record<string, string>> = {
   "=": "equals",
@@ -50,5 +50,5 @@ function speakNode(node: MathNode): string {
 
 /** Returns a formula as a screen reader should say it. */
 export function speakMath(row: MathRow): string {
-  return row.map(speakNode).join(" ").replace(/,$/, "");
+  return row.map((node, index) => (isImplicitFactor(row, index) ? "times " : "") + speakNode(node)).join(" ").replace(/,$/, "");
 }
