@@ -61,7 +61,9 @@ function reflowText(text: string): string {
 }
 
 function readNotice(directory: string): Notice {
-  const { name, license } = readJson<{ name: string; license?: string }>(path.join(directory, "package.json"));
+  const { name, license } = readJson<{ name: string; license?: string }>(
+    path.join(directory, "package.json"),
+  );
   const text = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE.test(fileName))
     .map((fileName) => reflowText(readFileSync(path.join(directory, fileName), "utf8")))

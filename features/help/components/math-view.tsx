@@ -151,7 +151,7 @@ export function MathView({ row, style, paddingHorizontal }: MathViewProps): Reac
           key={index}
           marginTop={above - measureNode(node, fontSize).above}
           marginHorizontal={getSpacing(node, index)}
-paddingLeft={isImplicitFactor(row, index) ? operatorSpace / 2 : 0}
+          paddingLeft={isImplicitFactor(row, index) ? operatorSpace / 2 : 0}
         >
           <MathNodeView node={node} style={style} />
         </Column>

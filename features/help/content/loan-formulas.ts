@@ -49,7 +49,7 @@ export const TVM_FORMULAS: readonly Formula[] = [
   {
     title: "Total interest",
     lines: ["Interest = PV + PMT × N + FV"],
-note: "A negative total is interest that you pay, and a positive one is interest that you earn.",
+    note: "A negative total is interest that you pay, and a positive one is interest that you earn.",
     symbols: { ...AMOUNTS, ...PAYMENT_COUNT },
   },
 ];

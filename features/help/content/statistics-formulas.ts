@@ -49,6 +49,12 @@ export const SUMMARY_FORMULAS: readonly Formula[] = [
     lines: ["Range = max(x) − min(x)"],
     symbols: { x: VALUES.x },
   },
+  {
+    title: "Histogram bins",
+    lines: ["k = frac{ln(n)}{ln(2)} + 1"],
+    symbols: { k: "Number of bins to aim for, rounded up", ...SAMPLE_SIZE },
+    note: "Sturges' rule. The edges are then moved to round numbers, which can change the count.",
+  },
 ];
 
 export const REGRESSION_FORMULAS: readonly Formula[] = [

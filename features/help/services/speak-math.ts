@@ -50,5 +50,8 @@ function speakNode(node: MathNode): string {
 
 /** Returns a formula as a screen reader should say it. */
 export function speakMath(row: MathRow): string {
-  return row.map((node, index) => (isImplicitFactor(row, index) ? "times " : "") + speakNode(node)).join(" ").replace(/,$/, "");
+  return row
+    .map((node, index) => (isImplicitFactor(row, index) ? "times " : "") + speakNode(node))
+    .join(" ")
+    .replace(/,$/, "");
 }
