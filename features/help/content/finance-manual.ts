@@ -86,6 +86,7 @@ export const AMORTIZATION_PAGE: ManualPage = {
       ["Loan amount", toPlainPart(10_000)],
       ["Annual rate", "12%"],
       ["Periods", "12"],
+      ["Round to cents", "Off"],
     ],
     answers: [
       { label: "Payment", value: { value: 888.48788678, style: "amount" } },
