@@ -1,11 +1,10 @@
 // Renders the app icons and splash marks from assets/source. Run: npx tsx dev/tools/render-icons.ts
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
-import { chromium } from "playwright-core";
 
+import { launchChromium } from "@/dev/launch-chromium";
 const ASSETS_DIRECTORY = path.join(__dirname, "../../assets");
 const IMAGE_SIZE = 1024;
 
@@ -67,8 +66,7 @@ function buildPageHtml(image: IconImage): string {
 }
 
 async function renderIcons(): Promise<void> {
-  const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const image of ICON_IMAGES) {

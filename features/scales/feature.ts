@@ -1,3 +1,9 @@
 import type { Feature } from "@/core/navigation/feature";
 
-export const scalesFeature: Feature = { screens: {} };
+import { ScalesScreen } from "./screens/scales-screen";
+import { customScalesStore, scalesDraftStore } from "./store";
+
+export const scalesFeature: Feature = {
+  screens: { Scales: ScalesScreen },
+  collections: [customScalesStore.collection, scalesDraftStore.collection],
+};

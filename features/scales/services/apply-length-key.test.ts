@@ -32,7 +32,10 @@ test.each([
   ["an operator needs a length", "−", ""],
   ["each length of a sum has its own marks", `1 ' + 2 ' 1/2`, `1'+2'1/2"`],
   ["backspace removes one character", `1 2 ' backspace`, "12"],
-  ["clear removes everything", "1 2 clear", ""],
+  ["metric units mix in a sum", "2 m + 3 00 mm", "2m+300mm"],
+  ["a metric unit corrects the last one", "2 mm m", "2m"],
+  ["a metric unit follows a space", "4 0 _ m", "40m"],
+  ["a second m makes mm", "2 m m", "2mm"],
 ])("%s", (_title, keys, expected) => {
   expect(typeKeys(keys)).toBe(expected);
 });

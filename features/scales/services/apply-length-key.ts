@@ -7,7 +7,19 @@ type FractionKey = (typeof FRACTION_KEYS)[number];
 type DigitKey = "0" | "1" | "2" | "3" | "4" | "5" | "6" | "7" | "8" | "9";
 
 export type LengthKey =
-  DigitKey | FractionKey | "." | "'" | '"' | " " | "/" | "+" | "−" | "backspace" | "clear";
+  | DigitKey
+  | FractionKey
+  | "."
+  | "'"
+  | '"'
+  | "m"
+  | "mm"
+  | "00"
+  | " "
+  | "/"
+  | "+"
+  | "−"
+  | "backspace";
 
 /** Returns the text of the length that is being typed: `3'4` of `12'6"+3'4`. */
 function getLastTerm(text: string): string {
@@ -39,6 +51,14 @@ function appendUnitMark(text: string, mark: "'" | '"'): string {
   return isAllowed ? unmarkedText + mark : text;
 }
 
+/** A second "m" makes "mm", as on a hardware keyboard. */
+function appendMetricUnit(text: string, unit: "m" | "mm"): string {
+  if (/\dm$/.test(text)) return `${text}m`;
+  const unmarkedText = text.replace(/(?:[. ]| ?[a-z]+)$/, "");
+  const isAllowed = /\d$/.test(unmarkedText) && !/['"]/.test(getLastTerm(unmarkedText));
+  return isAllowed ? unmarkedText + unit : text;
+}
+
 /** Completes the length with a fraction of an inch, replacing a fraction that it ends in. */
 function appendFraction(text: string, fraction: FractionKey): string {
   const wholeText = text.replace(/(?: ?\d+\/\d*)?"?$/, "").trimEnd();
@@ -54,8 +74,6 @@ function appendOperator(text: string, operator: "+" | "−"): string {
 
 function editText(text: string, key: LengthKey): string {
   switch (key) {
-    case "clear":
-      return "";
     case "backspace":
       return text.replace(/ ?[a-z]+\.?$|.$/, "");
     case ".":
@@ -67,6 +85,11 @@ function editText(text: string, key: LengthKey): string {
     case "'":
     case '"':
       return appendUnitMark(text, key);
+    case "m":
+    case "mm":
+      return appendMetricUnit(text, key);
+    case "00":
+      return appendDigit(appendDigit(text, "0"), "0");
     case "+":
     case "−":
       return appendOperator(text, key);

@@ -37,7 +37,7 @@ test("a unit pair reads fractions and feet-inches", () => {
 test.each<[Partial<CustomScaleFormValues>, string]>([
   [{ name: "  " }, "name: Enter a name"],
   [{ name: "x".repeat(31) }, "name: Use at most 30 characters"],
-  [{ name: " SITE PLAN " }, "name: You already have a scale with this name"],
+  [{ name: " SITE PLAN " }, "name: This name is already in use"],
   [{ ratio: "0" }, "ratio: Enter a value above 0"],
   [{ ratio: "−5" }, "ratio: Enter a value above 0"],
   [{ ratio: "2000000000" }, "ratio: A scale must lie between a million to 1 and 1 to a billion"],

@@ -1,15 +1,25 @@
 import type { NumberStyle, TextPart } from "@/config/number-styles";
 
 import type { RealArea } from "./calculate-area";
-import type { Conversion } from "./convert-length";
-import { describeScale } from "./describe-scale";
+import { convertLength, type Conversion } from "./convert-length";
+import { describeRatio, describeScale } from "./describe-scale";
 import type { FoundScale } from "./find-scale";
 import { formatFeetInches, formatFractionalInches } from "./format-imperial";
 import { formatLengthText } from "./length-text";
 import { convertUnit, isRealUnit, type LengthUnit } from "./length-units";
 import { evaluateLengthText } from "./parse-length";
-import { getScaleSystem, isEngineeringScale, type ScaleDefinition } from "./scale-definition";
+import {
+  calculateScaleRatio,
+  getScaleSystem,
+  isEngineeringScale,
+  type ScaleDefinition,
+} from "./scale-definition";
 import { toLengthText } from "./to-length-text";
+
+const EXAMPLE_LENGTHS = {
+  metric: { length: 10, unit: "mm" },
+  imperial: { length: 1, unit: "in" },
+} as const;
 
 export interface ResultFigure {
   readonly label: string;
@@ -91,6 +101,49 @@ export function describePrintSize(foundScale: FoundScale): TextPart[] {
     ...describeScale(nearestScale),
     `, the print was ${printSize} by `,
     { value: changePercent, style: "plainPercent" },
+    ".",
+  ];
+}
+
+export function describeFoundScale(foundScale: FoundScale): ResultFigure[] {
+  const { ratio, nearestScale, printSizePercent } = foundScale;
+  return [
+    { label: "Ratio", value: ratio, parts: describeRatio(ratio) },
+    {
+      label: "Nearest standard scale",
+      value: calculateScaleRatio(nearestScale),
+      parts: describeScale(nearestScale),
+    },
+    {
+      label: "Print size",
+      value: printSizePercent,
+      parts: [{ value: printSizePercent, style: "percent" }],
+    },
+  ];
+}
+
+/** Returns the scale bar in words. */
+export function describeScaleBar(
+  conversion: Conversion | null,
+  scale: ScaleDefinition,
+): TextPart[] {
+  const title = ["Scale bar at ", ...describeScale(scale)];
+  if (conversion === null) return title;
+
+  const [drawing] = describeDrawingLength(conversion.drawingMillimeters, scale);
+  const [real] = describeRealLength(conversion.realMeters, scale);
+  return [...title, ": ", ...drawing.parts, " on the drawing is ", ...real.parts];
+}
+
+/** Returns a sentence that converts a round length: "At 1:250, 10 mm on the drawing is 2.500 m." */
+export function describeScaleExample(scale: ScaleDefinition): TextPart[] {
+  const { length, unit } = EXAMPLE_LENGTHS[getScaleSystem(scale)];
+  const { realMeters } = convertLength({ scale, direction: "drawingToReal", length, unit });
+  return [
+    "At ",
+    ...describeRatio(calculateScaleRatio(scale)),
+    `, ${length} ${unit} on the drawing is `,
+    ...describeRealLength(realMeters, scale)[0].parts,
     ".",
   ];
 }

@@ -30,6 +30,7 @@ test.each([
   ["metric", { length: "", unit: "cm" }, { length: "", unit: "m" }],
   ["imperial", { length: "3 5/8", unit: "in" }, { length: `14'6"`, unit: "ft" }],
   ["imperial", { length: "14'6", unit: "ft" }, { length: `3 5/8"`, unit: "in" }],
+  ["imperial", { length: "40", unit: "mm" }, { length: "1.92", unit: "m" }],
   ["imperial", { length: "0.7499", unit: "in" }, { length: "2.9996", unit: "ft" }],
 ] as const)("swap at the %s scale turns %j into %j", (system, fields, expected) => {
   expect(swapDirection(fields, DEFAULT_SCALES[system])).toEqual(expected);

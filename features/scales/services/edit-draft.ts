@@ -7,7 +7,13 @@ import type {
 
 import { DEFAULT_SCALES } from "./built-in-scales";
 import { evaluateLengthFields } from "./evaluate-fields";
-import { convertUnit, isRealUnit, SYSTEM_UNITS, type LengthUnit } from "./length-units";
+import {
+  convertUnit,
+  getUnitSystem,
+  isRealUnit,
+  SYSTEM_UNITS,
+  type LengthUnit,
+} from "./length-units";
 import { evaluateLengthText } from "./parse-length";
 import { getScaleSystem, type ScaleDefinition } from "./scale-definition";
 import { toLengthText } from "./to-length-text";
@@ -50,9 +56,9 @@ export function adaptTextToUnit(text: string, oldUnit: LengthUnit, newUnit: Leng
   return hasUnit && "meters" in evaluation ? toLengthText(evaluation.meters, newUnit) : text;
 }
 
-/** Reverses the direction. The result becomes the input, in the units of the scale's system. */
+/** Reverses the direction. The result becomes the input, in the system that was typed. */
 export function swapDirection(fields: LengthFields, scale: ScaleDefinition): LengthFields {
-  const { drawingUnit, realUnit } = SYSTEM_UNITS[getScaleSystem(scale)];
+  const { drawingUnit, realUnit } = SYSTEM_UNITS[getUnitSystem(fields.unit)];
   const unit = isRealUnit(fields.unit) ? drawingUnit : realUnit;
   const { result } = evaluateLengthFields(fields, scale);
   if (result === null) return { length: fields.length, unit };

@@ -41,6 +41,7 @@ export function formatLengthText(canonical: string, separator: Separator): strin
     .replace(/[\d.]*\d[\d.]*/g, (digits) => localizeDigits(digits, separator))
     .replace(/'(\d)/g, "'-$1")
     .replace(/(\d)([a-z])/g, "$1 $2")
+    .replace(/([a-z])(\d)/g, "$1 $2")
     .replace(/[+−]/g, " $& ")
     .trimStart();
 }

@@ -1,8 +1,9 @@
 import type { Separator } from "@/config/settings-types";
-import { addWithoutResidue } from "@/shared/math/rounding";
+import type { Evaluation } from "@/shared/math/expression";
+import { addWithoutResidue, toDecimal } from "@/shared/math/rounding";
 
 import { MAX_LENGTH_TEXT_LENGTH, toCanonicalLengthText } from "./length-text";
-import { getUnitSystem, MICROMETERS_PER_UNIT, type LengthUnit } from "./length-units";
+import { convertUnit, getUnitSystem, MICROMETERS_PER_UNIT, type LengthUnit } from "./length-units";
 
 export interface LengthError {
   /** A message for users. */
@@ -116,6 +117,13 @@ export function evaluateLengthText(canonical: string, defaultUnit: LengthUnit): 
     micrometers = addWithoutResidue(micrometers, signedTerm.startsWith("−") ? -term : term);
   }
   return micrometers < 0 ? NEGATIVE : { meters: micrometers / MICROMETERS_PER_UNIT.m };
+}
+
+/** Returns canonical length text as a number of `unit`, without conversion round-off. */
+export function evaluateLengthInUnit(text: string, unit: LengthUnit): Evaluation {
+  const evaluation = evaluateLengthText(text, unit);
+  if ("error" in evaluation) return evaluation;
+  return { value: toDecimal(convertUnit(evaluation.meters, "m", unit)).toNumber() };
 }
 
 /** Returns a length or a sum of lengths as people write it, in meters; null if it is not one. */

@@ -37,6 +37,8 @@ const MINOR_TICK_LENGTH = 5;
 const LABEL_SPACING = 60;
 const LABEL_CAP_HEIGHT = 8;
 const LABEL_GAP = 6;
+/** The ruler extends past the highlight, so that the end of the highlight is visible. */
+const RULER_LENGTH_FACTOR = 1.02;
 const EMPTY_RULER_LENGTH: Readonly<Record<DrawingUnit, number>> = { mm: 100, cm: 10, in: 4 };
 /** Inch rulers are divided by halves, down to this step. */
 const MIN_FRACTION_STEP = 1 / 32;
@@ -102,7 +104,7 @@ export function renderScaleBar(data: ScaleBarData, options: ChartOptions): strin
   const { ratio, drawingUnit, realUnit } = data;
   const { width, height, colors } = options;
   const length = convertUnit(data.drawingMillimeters, "mm", drawingUnit);
-  const rulerLength = length > 0 ? length : EMPTY_RULER_LENGTH[drawingUnit];
+  const rulerLength = length > 0 ? length * RULER_LENGTH_FACTOR : EMPTY_RULER_LENGTH[drawingUnit];
   const drawingEdge = createDrawingEdge(rulerLength, drawingUnit, options);
   const realExtent = convertUnit(drawingEdge.extent * ratio, drawingUnit, realUnit);
 

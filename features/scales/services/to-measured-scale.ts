@@ -1,12 +1,22 @@
 import type { Separator } from "@/config/settings-types";
 import type { FindFields } from "@/features/scales/validators";
 import { formatTextParts } from "@/shared/format/format-number";
-import { toTypedText } from "@/shared/format/typed-text";
+import { createNameSchema } from "@/shared/forms/name-schema";
+import { toDecimal } from "@/shared/math/rounding";
 
 import { scaleValuesSchema } from "./custom-scale-form";
 import { describeRatio } from "./describe-scale";
-import { createUniqueName } from "./scale-names";
 import type { NamedScale } from "./scale-snapshot";
+
+/** Returns `baseName`, or the first of "baseName (2)", "baseName (3)", ... that is free. */
+function createUniqueName(baseName: string, existingNames: readonly string[]): string {
+  const nameSchema = createNameSchema(Infinity, existingNames);
+  let name = baseName;
+  for (let suffix = 2; !nameSchema.safeParse(name).success; suffix += 1) {
+    name = `${baseName} (${suffix})`;
+  }
+  return name;
+}
 
 /**
  * Returns the custom scale of `fields`, which must have the result `ratio`. A real length in feet
@@ -20,7 +30,7 @@ export function toMeasuredScale(
 ): NamedScale {
   const definition = scaleValuesSchema.parse({
     kind: fields.realUnit === "m" ? "ratio" : "unitPair",
-    ratio: toTypedText(ratio),
+    ratio: toDecimal(ratio).toNumber(),
     drawLen: fields.measuredLength,
     drawUnit: fields.measuredUnit,
     realLen: fields.realLength,

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { changeMode } from "@/features/scales/draft-actions";
+import { useDraft } from "@/features/scales/hooks/use-draft";
+import { SegmentedControl } from "@/shared/components/segmented-control";
+import { useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
+
+/** In a shorter window, the result is visible above the pad only without this control. */
+const MIN_WINDOW_HEIGHT_WITH_PAD = 760;
+
+const MODE_OPTIONS = [
+  { value: "length", label: "Length" },
+  { value: "area", label: "Area" },
+  { value: "find", label: "Find scale" },
+] as const;
+
+export function ModeControl(): ReactElement | null {
+  const mode = useDraft((draft) => draft.mode);
+  const isPadOpen = useIsNumberPadOpen();
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_PAD;
+  if (isPadOpen && isWindowShort) return null;
+  return (
+    <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={changeMode} />
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+
+import { useDraft } from "@/features/scales/hooks/use-draft";
+import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
+import { describeRatio, describeScale } from "@/features/scales/services/describe-scale";
+import { calculateScaleRatio } from "@/features/scales/services/scale-definition";
+import { findScaleGroup } from "@/features/scales/services/scale-snapshot";
+import { customScalesStore } from "@/features/scales/store";
+import { Card } from "@/shared/components/card";
+import { Icon, IconTile } from "@/shared/components/icon";
+import { Column, Row } from "@/shared/components/layout";
+import { Text } from "@/shared/components/text";
+import { Touchable } from "@/shared/components/touchable";
+
+/** Shows the selected scale, and opens the picker. */
+export function ScaleSelector({ onPress }: { readonly onPress: () => void }): ReactElement {
+  const formatParts = useFormatParts();
+  const scale = useDraft((draft) => draft.scale);
+  const group = customScalesStore.useStore(({ value }) => findScaleGroup(scale, value));
+  const ratioText =
+    scale.kind === "unitPair" && formatParts(describeRatio(calculateScaleRatio(scale)));
+  const caption = [group ?? "From History", scale.name ?? ratioText].filter(Boolean).join(" · ");
+  const scaleText = formatParts(describeScale(scale));
+
+  return (
+    <Card>
+      <Touchable
+        feedback="highlight"
+        accessibilityLabel="Scale"
+        accessibilityValue={{ text: `${scaleText}, ${caption}` }}
+        onPress={onPress}
+      >
+        <Row gap="$md" paddingHorizontal="$lg" paddingVertical="$sm">
+          <IconTile name="ruler" />
+          <Column flex={1}>
+            <Text variant="secondary" color="$textSecondary">
+              {caption}
+            </Text>
+            <Text variant="fieldFigure" fontSize={20} lineHeight={26}>
+              {scaleText}
+            </Text>
+          </Column>
+          <Icon name="unfold-more-horizontal" color="textSecondary" />
+        </Row>
+      </Touchable>
+    </Card>
+  );
+}

@@ -1,0 +1,367 @@
+import { screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { getHistoryEntries } from "@/stores/history-store";
+
+import { renderApp, restartApp } from "./support/render-app";
+import {
+  enterNumber,
+  enterText,
+  getControl,
+  getField,
+  getFigure,
+  pressKeys,
+  tap,
+} from "./support/user-actions";
+
+const QUARTER_INCH_SCALE = `1/4" = 1'-0"`;
+
+async function openScales(options = {}) {
+  await renderApp(options);
+  await tap("Scales");
+}
+
+async function openScale(scaleLabel: string) {
+  await openScales();
+  await tap("Scale", scaleLabel);
+}
+
+/** Reports each character as a hardware keyboard does, to the field that is active. */
+async function typeCharacters(fieldLabel: string, characters: string) {
+  for (const character of characters) {
+    await enterText(fieldLabel, getField(fieldLabel).props.value + character);
+  }
+}
+
+function listSummaries(): string[] {
+  return getHistoryEntries().map(({ summary }) => summary);
+}
+
+describe("length", () => {
+  test("acceptance check 7: Metric scale", async () => {
+    await openScale("1:50");
+
+    await enterNumber("Drawing length", "40");
+
+    expect(getFigure("Real length")).toHaveTextContent("2.000 m");
+  });
+
+  test("a metric scale also shows feet and inches", async () => {
+    await openScales();
+
+    await tap("Try 40 mm");
+
+    expect(getFigure("Feet and inches")).toHaveTextContent(`6'-6 3/4"`);
+  });
+
+  test("an architectural scale takes a fraction and shows feet and inches first", async () => {
+    await openScale(QUARTER_INCH_SCALE);
+
+    await enterNumber("Drawing length", "3 5/8");
+
+    expect(getFigure("Real length")).toHaveTextContent(`14'-6"`);
+    expect(getFigure("Metres")).toHaveTextContent("4.420 m");
+  });
+
+  test("an engineering scale adds decimal feet", async () => {
+    await openScale(`1" = 20'`);
+
+    await enterNumber("Drawing length", "3 5/8");
+
+    expect(getFigure("Decimal feet")).toHaveTextContent("72.50 ft");
+  });
+
+  test("swap carries the result over and shows mm, cm and inches", async () => {
+    await openScales();
+    await enterNumber("Drawing length", "40");
+
+    await tap("Swap direction");
+
+    expect(getField("Real length")).toHaveDisplayValue("2");
+    expect(getFigure("Drawing length")).toHaveTextContent("40.00 mm");
+    expect(getFigure("Centimetres")).toHaveTextContent("4.00 cm");
+    expect(getFigure("Inches")).toHaveTextContent(`1 9/16"`);
+  });
+
+  test("a sum of lengths shows its total", async () => {
+    await openScale(QUARTER_INCH_SCALE);
+    await tap("Swap direction");
+
+    await enterNumber("Real length", "12 feet 6 inches + 3 feet 4 1/2");
+
+    expect(screen.getByText(`= 15'-10 1/2"`)).toBeOnTheScreen();
+  });
+
+  test("a hyphen from a hardware keyboard joins feet and inches", async () => {
+    await openScale(QUARTER_INCH_SCALE);
+    await tap("Swap direction");
+    await enterNumber("Real length", "");
+
+    await typeCharacters("Real length", "12’-6”");
+
+    expect(getFigure("Drawing length")).toHaveTextContent(`3 1/8"`);
+  });
+
+  test("a pasted length keeps its own unit", async () => {
+    await openScales();
+    await setStringAsync("2,4 cm");
+
+    await enterNumber("Drawing length", "Paste");
+
+    expect(getFigure("Real length")).toHaveTextContent("1.200 m");
+  });
+
+  test("choosing inches during entry brings the fraction keys", async () => {
+    await openScales();
+    await enterNumber("Drawing length", "");
+
+    await tap("Inches");
+    await pressKeys("1/2");
+
+    expect(getFigure("Real length")).toHaveTextContent("0.635 m");
+  });
+
+  test("a unit key applies to the length that a focused field already holds", async () => {
+    await openScales();
+    await tap("Try 40 mm");
+
+    await enterNumber("Drawing length", "metres");
+
+    expect(getField("Drawing length")).toHaveDisplayValue("40 m");
+  });
+
+  test("a negative length gets a message and no result", async () => {
+    await openScales();
+
+    await enterNumber("Drawing length", "40 − 50");
+
+    expect(screen.getByText("A length can’t be negative")).toBeOnTheScreen();
+    expect(getFigure("Real length")).toHaveTextContent("—");
+  });
+
+  test("an unfinished fraction is an error only once entry ends", async () => {
+    await openScale(QUARTER_INCH_SCALE);
+    await enterNumber("Drawing length", "3 space 5");
+    expect(screen.queryByRole("alert")).toBeNull();
+
+    await pressKeys("Done");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Finish the fraction, as in 3 5/8");
+  });
+
+  test("changing the separator keeps the typed value", async () => {
+    await openScales();
+    await enterNumber("Drawing length", "1.250 Done");
+
+    await tap("More", "Settings", /^Comma/, "Scales");
+
+    expect(getField("Drawing length")).toHaveDisplayValue("1,250");
+    expect(getFigure("Real length")).toHaveTextContent("0,063 m");
+  });
+
+  test("the scale bar has a summary in words", async () => {
+    await openScales();
+
+    await tap("Try 40 mm");
+
+    expect(screen.getByRole("image")).toHaveAccessibleName(
+      "Scale bar at 1:50: 40.00 mm on the drawing is 2.000 m",
+    );
+  });
+
+  test("the scale and the length survive a restart", async () => {
+    await openScale("1:200");
+    await enterNumber("Drawing length", "40 Done");
+
+    await restartApp();
+
+    expect(getFigure("Real length")).toHaveTextContent("8.000 m");
+  });
+});
+
+describe("area and Find scale", () => {
+  test("40 × 60 mm at 1:50 is 6 m²", async () => {
+    await openScales();
+    await tap("Area");
+
+    await enterNumber("Width", "40 Next 60");
+
+    expect(getFigure("Real area")).toHaveTextContent("6.00 m²");
+    expect(getFigure("Square feet")).toHaveTextContent("64.58 ft²");
+  });
+
+  test("a reduced print gives its ratio, the nearest scale and the reduction", async () => {
+    await openScales();
+    await tap("Find scale");
+
+    await enterNumber("Measured length", "47 Next 5");
+
+    expect(getFigure("Scale of this print")).toHaveTextContent("1:106.383");
+    expect(getFigure("Nearest standard scale")).toHaveTextContent("1:100");
+    expect(screen.getByText("If drawn at 1:100, the print was reduced by 6%.")).toBeOnTheScreen();
+  });
+
+  test("one tap saves the found scale and measures with it", async () => {
+    await openScales();
+    await tap("Find scale", "Try 47 mm for 5 m", "Save as custom scale");
+
+    await enterNumber("Drawing length", "94");
+
+    expect(getFigure("Real length")).toHaveTextContent("10.000 m");
+  });
+});
+
+describe("custom scales", () => {
+  async function createSiteScale() {
+    await tap("New custom scale");
+    await enterText("Name", "Site 1:250");
+    await enterNumber("Ratio 1 to", "250");
+    await tap("Save");
+  }
+
+  async function openSiteScale() {
+    await openScales();
+    await createSiteScale();
+  }
+
+  test("acceptance check 8: Custom scale", async () => {
+    await openSiteScale();
+    await tap("Scale", "1:50");
+    await restartApp();
+
+    await tap("Scale", "Site 1:250");
+    await enterNumber("Drawing length", "10 Done");
+    expect(getControl("Scale")).toHaveAccessibilityValue({ text: "1:250, Custom · Site 1:250" });
+    expect(getFigure("Real length")).toHaveTextContent("2.500 m");
+
+    await tap("Scale", "Delete Site 1:250");
+    expect(screen.queryByLabelText("Site 1:250")).toBeNull();
+  });
+
+  test("the form shows a live example of a unit pair", async () => {
+    await openScales();
+    await tap("New custom scale", "Drawing = real");
+
+    await enterNumber("Drawing side", "20 Next 5");
+
+    expect(screen.getByText("At 1:250, 10 mm on the drawing is 2.500 m.")).toBeOnTheScreen();
+  });
+
+  test("a name that differs only in case and outer spaces is refused", async () => {
+    await openSiteScale();
+    await tap("New custom scale");
+    await enterText("Name", " SITE 1:250 ");
+    await enterNumber("Ratio 1 to", "100");
+
+    await tap("Save");
+
+    expect(getField("Name")).toHaveProp("accessibilityHint", "This name is already in use");
+  });
+
+  test("closing an edited form asks first, and Cancel keeps the text", async () => {
+    await openScales();
+    await tap("New custom scale");
+    await enterText("Name", "Site");
+
+    await tap("Close", "Cancel");
+
+    expect(getField("Name")).toHaveDisplayValue("Site");
+  });
+
+  test("editing the selected scale updates the result", async () => {
+    await openSiteScale();
+    await enterNumber("Drawing length", "10 Done");
+
+    await tap("Scale", "Edit Site 1:250");
+    await enterNumber("Ratio 1 to", "300");
+    await tap("Save");
+
+    expect(getFigure("Real length")).toHaveTextContent("3.000 m");
+  });
+
+  test("deleting the selected scale selects 1:50", async () => {
+    await openSiteScale();
+
+    await tap("Scale", "Delete Site 1:250");
+
+    expect(getControl("1:50")).toBeChecked();
+  });
+
+  test("Undo restores and selects a deleted scale", async () => {
+    await openSiteScale();
+
+    await tap("Scale", "Delete Site 1:250", "Undo");
+
+    expect(getControl("Site 1:250")).toBeChecked();
+  });
+
+  test("a History entry reloads with the values of a scale that was edited since", async () => {
+    await openSiteScale();
+    await enterNumber("Drawing length", "10 Done");
+    await tap("Scale", "Edit Site 1:250");
+    await enterNumber("Ratio 1 to", "300");
+    await tap("Save");
+
+    await tap("More", "History", /10 mm at Site 1:250/);
+
+    expect(getFigure("Real length")).toHaveTextContent("2.500 m");
+  });
+
+  test("a History entry reloads after its scale was deleted", async () => {
+    await openSiteScale();
+    await enterNumber("Drawing length", "10 Done");
+    await tap("Scale", "Delete Site 1:250", "Close");
+    await restartApp();
+
+    await tap("More", "History", /10 mm at Site 1:250/);
+
+    expect(getFigure("Real length")).toHaveTextContent("2.500 m");
+    expect(getControl("Scale")).toHaveAccessibilityValue({
+      text: "1:250, From History · Site 1:250",
+    });
+  });
+});
+
+describe("history", () => {
+  test("a conversion is saved once, when entry ends", async () => {
+    await openScales();
+    await enterNumber("Drawing length", "125");
+    expect(listSummaries()).toEqual([]);
+
+    await pressKeys("Done");
+
+    expect(listSummaries()).toEqual(["6.250 m · 125 mm at 1:50"]);
+  });
+
+  test("another scale saves the new result", async () => {
+    await openScales();
+    await tap("Try 40 mm");
+
+    await tap("Scale", "1:100");
+
+    expect(listSummaries()).toEqual(["4.000 m · 40 mm at 1:100", "2.000 m · 40 mm at 1:50"]);
+  });
+
+  test("moving from the width to the height saves no intermediate area", async () => {
+    await openScales();
+    await tap("Area", "Try 40 × 60 mm");
+
+    await enterNumber("Width", "10 Next 20 Done");
+
+    expect(listSummaries()).toEqual([
+      "0.50 m² · 10 mm × 20 mm at 1:50",
+      "6.00 m² · 40 mm × 60 mm at 1:50",
+    ]);
+  });
+
+  test("a reloaded entry is not saved again without an edit", async () => {
+    await openScales();
+    await tap("Find scale", "Try 47 mm for 5 m", "Length");
+
+    await tap("More", "History", /47 mm measured for 5 m/);
+    await enterNumber("Measured length", "Done");
+
+    expect(getFigure("Scale of this print")).toHaveTextContent("1:106.383");
+    expect(listSummaries()).toHaveLength(1);
+  });
+});
