@@ -34,23 +34,20 @@ export function ScrollContent({ result, children, details }: ScrollContentProps)
     <FieldViewport scrollToOffset={(y) => scrollViewRef.current?.scrollTo({ y })}>
       {(scrollProps) => (
         <ScrollView ref={scrollViewRef} contentContainerStyle={LIST_CONTENT_STYLE} {...scrollProps}>
-          {hasTwoColumns ? (
-            <Row gap="$lg" alignItems="flex-start">
-              <Column flex={1} gap="$md">
-                {children}
-              </Column>
+          {/* `children` keep their position in both layouts, so rotation does not remount them. */}
+          <Row gap="$lg" alignItems="flex-start" justifyContent="center">
+            <Column flex={1} gap="$md" maxWidth={MAX_CONTENT_WIDTH}>
+              {!hasTwoColumns && result}
+              {children}
+              {!hasTwoColumns && details}
+            </Column>
+            {hasTwoColumns && (
               <Column flex={1} gap="$md">
                 {result}
                 {details}
               </Column>
-            </Row>
-          ) : (
-            <Column gap="$md" width="100%" maxWidth={MAX_CONTENT_WIDTH} alignSelf="center">
-              {result}
-              {children}
-              {details}
-            </Column>
-          )}
+            )}
+          </Row>
         </ScrollView>
       )}
     </FieldViewport>

@@ -135,7 +135,8 @@ export function usePadTarget(editor: FieldEditor, field: FieldBinding): PadConne
   });
 
   useEffect(() => {
-    if (!isActive) return;
+    // Unmounting a field with the same id in this commit has closed the pad since the render.
+    if (!isActive || useNumberPadStore.getState().activeFieldId !== id) return;
     connection.current = createPadTarget(editor, latestField.current, () => setIsSelected(false));
     useNumberPadStore.setState({ target: connection.current.target });
     return () => {
