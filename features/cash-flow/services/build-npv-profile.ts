@@ -12,7 +12,7 @@ const UPPER_MARGIN = 0.4;
 /** Larger values would overflow the axis arithmetic. */
 const MAX_PLOTTED_NPV = 1e300;
 
-export interface NpvPoint {
+interface NpvPoint {
   readonly ratePercent: number;
   readonly npv: number;
 }

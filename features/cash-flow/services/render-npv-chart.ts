@@ -1,3 +1,4 @@
+import type { ColorName } from "@/config/design-tokens";
 import { type CartesianFrame, createCartesianFrame } from "@/shared/charts/cartesian-frame";
 import type { ChartOptions } from "@/shared/charts/chart-options";
 import {
@@ -11,6 +12,8 @@ import {
 import { formatValue } from "@/shared/format/format-number";
 
 import type { NpvProfile } from "./build-npv-profile";
+
+export const NPV_CHART_TITLE = "NPV at other rates";
 
 const MARKER_RADIUS = 5;
 const LABEL_OFFSET = 7;
@@ -73,6 +76,14 @@ function renderIrrLabels(
     const y = side === "above" ? zeroY - LABEL_OFFSET : zeroY + LABEL_OFFSET + LABEL_FONT_SIZE;
     return renderSvgText(label, { x, y, color: colors.accentText });
   });
+}
+
+/** Names the markers that `profile` has. */
+export function getNpvChartLegend(profile: NpvProfile): { label: string; color: ColorName }[] {
+  return [
+    ...(profile.discountPoint ? [{ label: "Your rate", color: "primary" as const }] : []),
+    ...(profile.irrPercents.length > 0 ? [{ label: "IRR", color: "accentFill" as const }] : []),
+  ];
 }
 
 /** Draws NPV against the rate, with a marker at the discount rate and at each IRR. */

@@ -1,0 +1,129 @@
+import { WIDEST_FORMAT, type AppDriver, type Scenario } from "@/dev/screenshots/app-driver";
+
+const END_OF_LIST = 20_000;
+
+async function openCashFlow(app: AppDriver): Promise<void> {
+  await app.tap("Finance", "Cash flow");
+}
+
+async function saveList(app: AppDriver, name: string): Promise<void> {
+  await app.tap("Save list");
+  await app.enterText("Name", name);
+  await app.tap("Save");
+}
+
+/** Holds a row's handle and moves it down by `distance`, without releasing it. */
+async function dragRow(app: AppDriver, symbol: string, distance: number): Promise<void> {
+  const handle = app.findByLabel(`${symbol} options`);
+  await handle.hover();
+  const box = await handle.boundingBox();
+  if (box === null) throw new Error(`The handle of ${symbol} is not visible`);
+  await app.page.mouse.down();
+  await app.page.waitForTimeout(500);
+  await app.page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, {
+    steps: 12,
+  });
+}
+
+/** CF0 and 100 rows of 99 periods, with amounts in the billions that change sign. */
+function createLargestColumn(): string {
+  const rows = Array.from({ length: 100 }, (_, index) => {
+    const amount = (index % 7 === 6 ? -9_876_543_210 : 1_234_567_890) + index;
+    return `${amount},12\n`.repeat(99);
+  });
+  return `-98765432100,12\n${rows.join("")}`;
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "cash-flow",
+    async run(app) {
+      await openCashFlow(app);
+      await app.capture("1-empty");
+      await app.enterNumber("Discount rate per period", "10 Next 1000 ± Next 500 Next 3");
+      await app.capture("2-pad");
+      await app.pressKeys("Solve");
+      await app.capture("3-solved");
+      await app.scrollBy(END_OF_LIST);
+      await app.capture("4-details");
+      await app.tap("Export PDF");
+      await app.capture("5-report");
+    },
+  },
+  {
+    name: "cash-flow-rows",
+    adBehavior: "failure",
+    async run(app) {
+      await openCashFlow(app);
+      await app.tap("Try two IRRs");
+      await app.capture("1-two-irrs");
+      await app.scrollBy(END_OF_LIST);
+      await app.capture("2-two-irrs-details");
+      await app.tap("CF1 options");
+      await app.capture("3-options");
+      await app.tap("Close");
+      await dragRow(app, "CF1", 45);
+      await app.capture("4-dragging");
+      await app.page.mouse.up();
+      await app.capture("5-dropped");
+      await app.tap("CF1 options", "Delete row");
+      await app.capture("6-undo");
+    },
+  },
+  {
+    name: "cash-flow-errors",
+    async run(app) {
+      await openCashFlow(app);
+      await app.enterNumber("CF1 amount", "250 Next 120 Solve");
+      await app.capture("1-invalid");
+      await app.enterNumber("CF0 amount", "100 Next Next 2 Solve");
+      await app.capture("2-irr-undefined");
+      await app.scrollBy(END_OF_LIST);
+      await app.capture("3-reasons");
+      await app.setClipboard("-1000\n250\nabc\n300");
+      await app.tap("Paste column");
+      await app.capture("4-paste");
+    },
+  },
+  {
+    name: "cash-flow-lists",
+    async run(app) {
+      await openCashFlow(app);
+      await app.tap("Saved lists");
+      await app.capture("1-empty");
+      await app.tap("Close", "Try a project", "Save list");
+      await app.capture("2-name");
+      await app.tap("Close");
+      await saveList(app, "Packing line");
+      await app.enterNumber("CF1 amount", "12500.75 Next 24 Solve");
+      await saveList(app, "Warehouse extension, optimistic scenario");
+      await app.enterNumber("CF0 amount", "250000 ± Solve");
+      await app.capture("3-edited");
+      await app.tap("Saved lists");
+      await app.capture("4-filled");
+      await app.tap("Packing line");
+      await app.capture("5-confirm");
+    },
+  },
+  {
+    name: "cash-flow-largest",
+    settings: WIDEST_FORMAT,
+    async run(app) {
+      await openCashFlow(app);
+      await app.setClipboard(createLargestColumn());
+      await app.tap("Paste column");
+      await app.capture("1-paste");
+      await app.tap(/^Paste .* amounts$/);
+      await app.enterNumber("Discount rate per period", "0.125 Solve");
+      await app.capture("2-solved");
+      // A virtualized list grows as it measures its rows.
+      for (let step = 0; step < 12; step++) {
+        await app.scrollBy(END_OF_LIST);
+        await app.page.waitForTimeout(300);
+      }
+      await app.capture("3-end");
+      await app.scrollBy(-700);
+      await app.capture("4-last-rows");
+    },
+  },
+];

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, useWindowDimensions } from "react-native";
+
+import { MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
+import { submitDraft } from "@/features/cash-flow/draft-store";
+import { Column, Row } from "@/shared/components/layout";
+import { Text } from "@/shared/components/text";
+import { FieldError } from "@/shared/forms/field-error";
+import { NUMBER_EDITOR } from "@/shared/forms/number-editor";
+import { NumberInput } from "@/shared/forms/number-input";
+import { focusField } from "@/shared/forms/number-pad-store";
+import type { FieldBinding } from "@/shared/forms/use-pad-target";
+import { useNumberFormat } from "@/stores/settings-store";
+
+export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
+
+/** The width of a row's count and handle, which CF0 leaves empty so that all amounts align. */
+const TRAILING_WIDTH = 104;
+const LABEL_WIDTH = 92;
+/** An amount wraps under its label rather than shrink below this. */
+const MIN_AMOUNT_FONT_SIZE = TEXT_STYLES.tableFigure.fontSize + 1;
+
+interface FlowLineProps extends Pick<FieldBinding, "id" | "value" | "onChange" | "onNext"> {
+  /** "CF1" */
+  readonly symbol: string;
+  /** "Periods 1–3" */
+  readonly periods: string;
+  readonly isActive: boolean;
+  readonly error?: string;
+  readonly trailing?: ReactNode;
+}
+
+/** One line of the editor: a flow's name, its periods and its amount. */
+export function FlowLine({
+  symbol,
+  periods,
+  isActive,
+  error,
+  trailing,
+  ...field
+}: FlowLineProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const amountLength = NUMBER_EDITOR.format(field.value, useNumberFormat()).length;
+  const amountWidth = Math.max(6, amountLength) * MIN_AMOUNT_FONT_SIZE * MONO_GLYPH_WIDTH;
+
+  return (
+    <Pressable accessible={false} onPress={() => focusField(field.id)}>
+      <Column
+        paddingLeft="$lg"
+        paddingVertical="$xs"
+        borderColor="$outline"
+        borderWidth={1}
+        borderTopWidth={0}
+        backgroundColor={isActive ? "$primaryContainer" : "$surface"}
+      >
+        <Row flexWrap="wrap">
+          <Column minWidth={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
+            <Text variant="label" color="$primary">
+              {symbol}
+            </Text>
+            <Text variant="caption" color="$textSecondary">
+              {periods}
+            </Text>
+          </Column>
+          <Row flexGrow={1} flexShrink={1} flexBasis={amountWidth * fontScale + TRAILING_WIDTH}>
+            <NumberInput
+              {...field}
+              label={`${symbol} amount`}
+              hint={error ?? periods}
+              placeholder={isActive ? undefined : "Enter"}
+              action={SOLVE_ACTION}
+            />
+            <Row width={TRAILING_WIDTH} justifyContent="flex-end">
+              {trailing}
+            </Row>
+          </Row>
+        </Row>
+        {error !== undefined && <FieldError message={error} />}
+      </Column>
+    </Pressable>
+  );
+}
