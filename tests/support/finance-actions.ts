@@ -1,0 +1,33 @@
+import { act } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { openTool } from "@/shared/navigation/open-screen";
+import { getHistoryEntries, loadHistoryInputs } from "@/stores/history-store";
+
+import { renderApp } from "./render-app";
+import { enterNumber, flushUpdates, tap } from "./user-actions";
+
+/** Opens the newest history entry in its tool, as a tap on it in History does. */
+export async function reloadLatestEntry(): Promise<void> {
+  const [entry] = getHistoryEntries();
+  await act(async () => openTool(entry.tool, await loadHistoryInputs(entry)));
+  await flushUpdates();
+}
+
+export async function openCashFlow(options = {}) {
+  const app = await renderApp(options);
+  await tap("Finance", "Cash flow");
+  return app;
+}
+
+/** Solves −1,000 and three flows of 500 at 10%. */
+export async function solveProject() {
+  const app = await openCashFlow();
+  await enterNumber("Discount rate per period", "10 Next 1000 ± Next 500 Next 3 Solve");
+  return app;
+}
+
+export async function pasteColumn(text: string): Promise<void> {
+  await setStringAsync(text);
+  await tap("Paste column", /^Paste \d+ amounts$/);
+}
