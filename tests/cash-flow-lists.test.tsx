@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { openCashFlow, solveProject } from "./support/finance-actions";
+import { openCashFlow, solveProject } from "./support/cash-flow-actions";
 import { restartApp } from "./support/render-app";
 import { writeStorageFixture } from "./support/storage-fixtures";
 import {

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { getHistoryEntries } from "@/stores/history-store";
 
-import { reloadLatestEntry } from "./support/finance-actions";
 import { renderApp, restartApp } from "./support/render-app";
 import { writeStorageFixture } from "./support/storage-fixtures";
 import { enterNumber, getControl, getField, getFigure, tap } from "./support/user-actions";
@@ -99,7 +98,7 @@ test("a history entry reloads its tab and saves nothing", async () => {
   await solveMarkup();
   await tap("Clear all fields", "Percent change");
 
-  await reloadLatestEntry();
+  await tap("More", "History", /^Percent tools: /);
 
   expect(getField("Markup")).toHaveDisplayValue("25");
   expect(getHistoryEntries().map((entry) => entry.summary)).toEqual([

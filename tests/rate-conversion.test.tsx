@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { getHistoryEntries } from "@/stores/history-store";
 
-import { reloadLatestEntry } from "./support/finance-actions";
 import { renderApp, restartApp } from "./support/render-app";
 import { writeStorageFixture } from "./support/storage-fixtures";
 import { enterNumber, getControl, getField, getFigure, tap } from "./support/user-actions";
@@ -78,7 +77,7 @@ test("a history entry reloads its compounding and saves nothing", async () => {
   await solveNominalRate("Quarterly");
   await tap("Clear all fields");
 
-  await reloadLatestEntry();
+  await tap("More", "History", /^Rate conversion: /);
 
   expect(getControl("Compounding per year")).toHaveAccessibilityValue({ text: "4" });
   expect(getHistoryEntries().map((entry) => entry.summary)).toEqual([

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { submitDraft } from "@/features/cash-flow/draft-store";
 import { addRow } from "@/features/cash-flow/row-actions";
 import { Button, ButtonRow } from "@/shared/components/button";
-import { Card, ListCard } from "@/shared/components/card";
+import { Card } from "@/shared/components/card";
 import { Icon, type IconName } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
@@ -31,14 +31,14 @@ export function EditorFooter(): ReactElement {
           <FooterAction icon="content-paste" label="Paste column" onPress={openPasteSheet} />
         </Row>
       </Card>
-      <ListCard>
-        <RateField
-          name="reinvestmentRatePercent"
-          label="Reinvestment rate"
-          note="per period, for MIRR"
-          placeholder="Discount rate"
-        />
-      </ListCard>
+      <Column gap="$xs">
+        <Card>
+          <RateField name="reinvestmentRatePercent" label="Reinvestment rate per period" />
+        </Card>
+        <Text variant="caption" color="$textSecondary" paddingHorizontal="$lg">
+          For MIRR. Left blank, it is the discount rate.
+        </Text>
+      </Column>
       <ButtonRow>
         <SaveListButton />
         <Button label="Solve" onPress={submitDraft} />

@@ -24,7 +24,6 @@ export function EditorHeader(): ReactElement {
         <RateField
           name="discountRatePercent"
           label="Discount rate per period"
-          placeholder="Optional"
           onNext={() => focusField(INITIAL_FLOW_FIELD_ID)}
         />
       </Card>

@@ -16,7 +16,7 @@ export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
 
 /** The width of a row's count and handle, which CF0 leaves empty so that all amounts align. */
 const TRAILING_WIDTH = 104;
-const LABEL_WIDTH = 92;
+const LABEL_WIDTH = 100;
 /** An amount wraps under its label rather than shrink below this. */
 const MIN_AMOUNT_FONT_SIZE = TEXT_STYLES.tableFigure.fontSize + 1;
 
@@ -53,8 +53,18 @@ export function FlowLine({
         borderTopWidth={0}
         backgroundColor={isActive ? "$primaryContainer" : "$surface"}
       >
+        {isActive && (
+          <Column
+            position="absolute"
+            top={0}
+            bottom={0}
+            left={0}
+            width={3}
+            backgroundColor="$primary"
+          />
+        )}
         <Row flexWrap="wrap">
-          <Column minWidth={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
+          <Column width={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
             <Text variant="label" color="$primary">
               {symbol}
             </Text>

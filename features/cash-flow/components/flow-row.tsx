@@ -84,7 +84,7 @@ function CountInput({ row, index, isActive, error }: CountInputProps): ReactElem
   const color = error === undefined ? "primary" : "error";
   return (
     <Pressable accessible={false} onPress={() => focusField(id)}>
-      <Row width={52} paddingLeft={10} paddingRight={6} gap={3}>
+      <Row width={52} paddingLeft={11} paddingRight={4} gap={4}>
         <Row
           position="absolute"
           left={0}

@@ -11,12 +11,10 @@ import { SOLVE_ACTION } from "./flow-line";
 interface RateFieldProps {
   readonly name: "discountRatePercent" | "reinvestmentRatePercent";
   readonly label: string;
-  readonly note?: string;
-  readonly placeholder: string;
   readonly onNext?: () => void;
 }
 
-export function RateField({ name, placeholder, ...field }: RateFieldProps): ReactElement {
+export function RateField({ name, ...field }: RateFieldProps): ReactElement {
   const id = `cash-flow.${name}`;
   const value = useDraft(({ fields }) => fields[name]);
   const isActive = useIsFieldActive(id);
@@ -26,7 +24,7 @@ export function RateField({ name, placeholder, ...field }: RateFieldProps): Reac
       id={id}
       value={value}
       suffix="%"
-      placeholder={isActive ? undefined : placeholder}
+      placeholder={isActive ? undefined : "Optional"}
       error={isActive ? undefined : getValueError(value, rateSchema)}
       action={SOLVE_ACTION}
       onChange={(nextValue) => editFields({ [name]: nextValue })}

@@ -9,10 +9,12 @@ const DEFAULT_MAX_RATE_PERCENT = 20;
 /** The margins beyond the marked rates, as fractions of their span. */
 const LOWER_MARGIN = 0.1;
 const UPPER_MARGIN = 0.4;
+/** How far values at negative rates may extend the NPV axis, as a multiple of the other values. */
+const MAX_NEGATIVE_RATE_SCALE = 3;
 /** Larger values would overflow the axis arithmetic. */
 const MAX_PLOTTED_NPV = 1e300;
 
-interface NpvPoint {
+export interface NpvPoint {
   readonly ratePercent: number;
   readonly npv: number;
 }
@@ -21,7 +23,7 @@ interface NpvPoint {
 export interface NpvProfile {
   readonly rateExtent: Interval;
   readonly npvExtent: Interval;
-  /** Ascending by rate. */
+  /** Ascending by rate. Some may lie outside `npvExtent`. */
   readonly points: readonly NpvPoint[];
   /** Ascending. */
   readonly irrPercents: readonly number[];
@@ -34,6 +36,18 @@ function getRateExtent(minRate: number, maxRate: number): Interval {
   // The lower margin stops halfway to −100%.
   const lowerMargin = minRate < 0 ? Math.min(span * LOWER_MARGIN, (100 + minRate) / 2) : 0;
   return [minRate - lowerMargin, maxRate + span * UPPER_MARGIN];
+}
+
+/**
+ * NPV grows exponentially toward −100%. So that the rest of the curve stays readable, the lower
+ * margin does not count, and values below `minBaseRate` count only up to a limit.
+ */
+function getNpvExtent(points: readonly NpvPoint[], minRate: number, minBaseRate: number): Interval {
+  const getNpvsFrom = (rate: number): number[] =>
+    points.filter((point) => point.ratePercent >= rate).map((point) => point.npv);
+  const limit = MAX_NEGATIVE_RATE_SCALE * Math.max(...getNpvsFrom(minBaseRate).map(Math.abs));
+  const npvs = getNpvsFrom(minRate);
+  return [Math.max(-limit, Math.min(0, ...npvs)), Math.min(limit, Math.max(0, ...npvs))];
 }
 
 export function buildNpvProfile(
@@ -56,13 +70,9 @@ export function buildNpvProfile(
     .filter((point) => Math.abs(point.npv) < MAX_PLOTTED_NPV)
     .sort((first, second) => first.ratePercent - second.ratePercent);
 
-  // NPV grows exponentially toward −100%, so the lower margin must not set the vertical scale.
-  const npvs = finitePoints.filter((point) => point.ratePercent >= minRate).map(({ npv }) => npv);
-  const npvExtent: Interval = [Math.min(0, ...npvs), Math.max(0, ...npvs)];
-
   return {
     rateExtent,
-    npvExtent,
+    npvExtent: getNpvExtent(finitePoints, minRate, Math.min(...baseRates)),
     points: finitePoints,
     irrPercents: [...irrPercents].sort((first, second) => first - second),
     discountPoint: finitePoints.find((point) => point.ratePercent === discountRatePercent) ?? null,

@@ -28,7 +28,7 @@ function renderChart(flows: CashFlows, discountRatePercent: number | null): stri
 }
 
 function getCurvePoints(svg: string): string[] {
-  return /points="([^"]*)"/.exec(svg)![1].split(" ");
+  return / d="M([^"]*)"/.exec(svg)![1].split(/[ML]/);
 }
 
 function getMarkerPoints(svg: string): string[] {
@@ -44,6 +44,16 @@ test("the discount rate and both IRRs have a marker on the curve", () => {
 
 test("each IRR is labelled with the user's separator", () => {
   expect(renderChart(TWO_ROOT_FLOWS, null)).toMatch(/>10,00%<.*>20,00%</);
+});
+
+test("huge values at negative rates do not flatten the rest of the curve", () => {
+  const rows = [...Array(20).fill({ amount: 100, count: 99 }), { amount: -50, count: 10 }];
+  const flows = { initialFlow: -5000, rows };
+
+  const { npvExtent } = buildNpvProfile(flows, 1, findIrrPercents(flows));
+
+  // Three times the total of 192,500.
+  expect(npvExtent[1]).toBe(577_500);
 });
 
 test("the curve and the markers stay inside the chart for any flows", () => {

@@ -11,7 +11,7 @@ import {
 } from "@/shared/charts/svg";
 import { formatValue } from "@/shared/format/format-number";
 
-import type { NpvProfile } from "./build-npv-profile";
+import type { NpvPoint, NpvProfile } from "./build-npv-profile";
 
 export const NPV_CHART_TITLE = "NPV at other rates";
 
@@ -19,20 +19,28 @@ const MARKER_RADIUS = 5;
 const LABEL_OFFSET = 7;
 const MAX_LABEL_DECIMALS = 2;
 
-function renderCurve(profile: NpvProfile, frame: CartesianFrame, options: ChartOptions): string {
+/** Returns the path of the part of a segment that lies within the NPV axis, or "". */
+function renderSegment(start: NpvPoint, end: NpvPoint, frame: CartesianFrame): string {
   const [minNpv, maxNpv] = frame.yDomain;
-  const coordinates = profile.points
-    .filter(({ npv }) => npv >= minNpv && npv <= maxNpv)
-    .map(
-      ({ ratePercent, npv }) =>
-        `${roundCoordinate(frame.scaleX(ratePercent))},${roundCoordinate(frame.scaleY(npv))}`,
-    );
-  return renderSvgElement("polyline", {
-    points: coordinates.join(" "),
+  if (Math.min(start.npv, end.npv) > maxNpv || Math.max(start.npv, end.npv) < minNpv) return "";
+
+  const ratePerNpv = (end.ratePercent - start.ratePercent) / (end.npv - start.npv);
+  const formatClippedPoint = (point: NpvPoint): string => {
+    const npv = Math.min(Math.max(point.npv, minNpv), maxNpv);
+    const ratePercent =
+      point.ratePercent + (npv === point.npv ? 0 : (npv - point.npv) * ratePerNpv);
+    return `${roundCoordinate(frame.scaleX(ratePercent))},${roundCoordinate(frame.scaleY(npv))}`;
+  };
+  return `M${formatClippedPoint(start)}L${formatClippedPoint(end)}`;
+}
+
+function renderCurve({ points }: NpvProfile, frame: CartesianFrame, options: ChartOptions): string {
+  const segments = points.slice(1).map((end, index) => renderSegment(points[index], end, frame));
+  return renderSvgElement("path", {
+    d: segments.join(""),
     fill: "none",
     stroke: options.colors.primary,
     "stroke-width": 2.5,
-    "stroke-linejoin": "round",
     "stroke-linecap": "round",
   });
 }

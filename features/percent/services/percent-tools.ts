@@ -25,7 +25,8 @@ export const PERCENT_TOOL_DEFINITIONS: Readonly<Record<PercentTool, PercentToolD
       { name: "amount", label: "Price", style: "amount" },
       { name: "percent", label: "Margin", style: "percent" },
     ],
-    explanation: "Margin is the profit as a share of the price: (price − cost) ÷ price.",
+    explanation:
+      "Margin is the profit as a share of the price. Buy at 60 and sell at 100, and the margin is 40%.",
     example: { label: "Try cost 60, price 100", values: { base: 60, amount: 100, percent: null } },
   },
   markup: {
@@ -36,7 +37,8 @@ export const PERCENT_TOOL_DEFINITIONS: Readonly<Record<PercentTool, PercentToolD
       { name: "percent", label: "Markup", style: "percent" },
       { name: "amount", label: "Price", style: "amount" },
     ],
-    explanation: "Markup is the profit as a share of the cost: (price − cost) ÷ cost.",
+    explanation:
+      "Markup is the profit as a share of the cost. Buy at 80 and sell at 100, and the markup is 25%.",
     example: { label: "Try 25% on a cost of 80", values: { base: 80, amount: null, percent: 25 } },
   },
   change: {
@@ -59,7 +61,8 @@ export const PERCENT_TOOL_DEFINITIONS: Readonly<Record<PercentTool, PercentToolD
       { name: "base", label: "Total", style: "amount" },
       { name: "percent", label: "Percent", style: "percent" },
     ],
-    explanation: "The percent is the part as a share of the total: part ÷ total.",
+    explanation:
+      "The percent is the part as a share of the total. A part of 30 in a total of 200 is 15%.",
     example: { label: "Try 30 of 200", values: { base: 200, amount: 30, percent: null } },
   },
 };

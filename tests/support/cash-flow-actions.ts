@@ -1,18 +1,7 @@
-import { act } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
-import { openTool } from "@/shared/navigation/open-screen";
-import { getHistoryEntries, loadHistoryInputs } from "@/stores/history-store";
-
 import { renderApp } from "./render-app";
-import { enterNumber, flushUpdates, tap } from "./user-actions";
-
-/** Opens the newest history entry in its tool, as a tap on it in History does. */
-export async function reloadLatestEntry(): Promise<void> {
-  const [entry] = getHistoryEntries();
-  await act(async () => openTool(entry.tool, await loadHistoryInputs(entry)));
-  await flushUpdates();
-}
+import { enterNumber, tap } from "./user-actions";
 
 export async function openCashFlow(options = {}) {
   const app = await renderApp(options);
