@@ -10,7 +10,7 @@ import { ScaleSelector } from "@/features/scales/components/scale-selector";
 import { changeScale, loadInputs } from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
 import { scaleInputsSchema, type CustomScale } from "@/features/scales/validators";
-import { Screen } from "@/shared/components/screen";
+import { Screen, useIsWideLayout } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
 import { Sheet } from "@/shared/components/sheet";
 import { useInitialInputs } from "@/shared/navigation/use-initial-inputs";
@@ -26,11 +26,22 @@ type OpenSheet = { kind: "picker" } | { kind: "form"; scale?: CustomScale } | nu
 export function ScalesScreen(): ReactElement {
   const mode = useDraft((draft) => draft.mode);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  const isWideLayout = useIsWideLayout();
   useInitialInputs(scaleInputsSchema, loadInputs);
 
   const { Fields, Results } = MODE_COMPONENTS[mode];
   const closeSheet = (): void => setOpenSheet(null);
   const openForm = (scale?: CustomScale): void => setOpenSheet({ kind: "form", scale });
+  const picker = (
+    <ScalePicker
+      onSelect={(scale) => {
+        closeSheet();
+        changeScale(scale);
+      }}
+      onCreate={openForm}
+      onEdit={openForm}
+    />
+  );
 
   return (
     <Screen
@@ -42,16 +53,10 @@ export function ScalesScreen(): ReactElement {
         <ModeControl />
         {mode !== "find" && <ScaleSelector onPress={() => setOpenSheet({ kind: "picker" })} />}
         <Fields />
+        {isWideLayout && mode !== "find" && picker}
       </ScrollContent>
       <Sheet isOpen={openSheet?.kind === "picker"} title="Choose a scale" onClose={closeSheet}>
-        <ScalePicker
-          onSelect={(scale) => {
-            closeSheet();
-            changeScale(scale);
-          }}
-          onCreate={openForm}
-          onEdit={openForm}
-        />
+        {picker}
       </Sheet>
       <CustomScaleSheet
         isOpen={openSheet?.kind === "form"}
