@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { NUMBER_EDITOR } from "@/shared/forms/number-editor";
 import { getHistoryEntries } from "@/stores/history-store";
 
 import { openCashFlow, pasteColumn, solveProject } from "./support/cash-flow-actions";
@@ -83,6 +84,16 @@ describe("results", () => {
     expect(
       screen.getByRole("image", { name: /500.00 at 0%, and zero at 23.38%/ }),
     ).toBeOnTheScreen();
+  });
+
+  test("a long list opens its further results from the result card", async () => {
+    await openCashFlow();
+    await pasteColumn(createColumn(20));
+
+    await tap("Solve these flows", "Chart and more results");
+
+    expect(screen.getByRole("heading", { name: "More results" })).toBeOnTheScreen();
+    expect(screen.getByRole("image", { name: /^Chart of NPV/ })).toBeOnTheScreen();
   });
 
   test("an edit removes the results", async () => {
@@ -197,6 +208,20 @@ describe("rows", () => {
     await pasteColumn(createColumn(100));
 
     expect(getRowAmounts().length).toBeLessThan(60);
+  });
+
+  test("a key press in an amount renders no other row", async () => {
+    await openCashFlow();
+    await pasteColumn(createColumn(100));
+    await enterNumber("CF2 amount", "7");
+    // Every field formats its value when it renders.
+    const formatSpy = jest.spyOn(NUMBER_EDITOR, "format");
+
+    await pressKeys("8");
+
+    const renderedValues = new Set(formatSpy.mock.calls.map(([value]) => value));
+    formatSpy.mockRestore();
+    expect(renderedValues).toEqual(new Set(["78", 1]));
   });
 
   test("a pasted column becomes CF0 and grouped rows", async () => {

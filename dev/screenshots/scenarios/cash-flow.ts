@@ -116,6 +116,12 @@ export const scenarios: Scenario[] = [
       await app.tap(/^Paste .* amounts$/);
       await app.enterNumber("Discount rate per period", "0.125 Solve");
       await app.capture("2-solved");
+      // A tablet shows these results beside the list, and has no such button.
+      if (await app.findByLabel("Chart and more results").isVisible()) {
+        await app.tap("Chart and more results");
+        await app.capture("2-more-results");
+        await app.tap("Close");
+      }
       // A virtualized list grows as it measures its rows.
       for (let step = 0; step < 12; step++) {
         await app.scrollBy(END_OF_LIST);

@@ -17,6 +17,8 @@ export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
 /** The width of a row's count and handle, which CF0 leaves empty so that all amounts align. */
 const TRAILING_WIDTH = 104;
 const LABEL_WIDTH = 100;
+/** The amount takes the spare width of a shared line. A label alone on its line takes all of it. */
+const AMOUNT_FLEX_GROW = 100;
 /** An amount wraps under its label rather than shrink below this. */
 const MIN_AMOUNT_FONT_SIZE = TEXT_STYLES.tableFigure.fontSize + 1;
 
@@ -64,7 +66,12 @@ export function FlowLine({
           />
         )}
         <Row flexWrap="wrap">
-          <Column width={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
+          <Column
+            flexGrow={1}
+            flexBasis={LABEL_WIDTH * fontScale}
+            paddingVertical="$xs"
+            aria-hidden
+          >
             <Text variant="label" color="$primary">
               {symbol}
             </Text>
@@ -72,7 +79,11 @@ export function FlowLine({
               {periods}
             </Text>
           </Column>
-          <Row flexGrow={1} flexShrink={1} flexBasis={amountWidth * fontScale + TRAILING_WIDTH}>
+          <Row
+            flexGrow={AMOUNT_FLEX_GROW}
+            flexShrink={1}
+            flexBasis={amountWidth * fontScale + TRAILING_WIDTH}
+          >
             <NumberInput
               {...field}
               label={`${symbol} amount`}
