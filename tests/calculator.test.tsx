@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 
 import { getHistoryEntries } from "@/stores/history-store";
 
@@ -121,6 +121,32 @@ describe("memory", () => {
     await pressKeys("12 STO Cancel 3");
 
     expect(getFigure("Result")).toHaveTextContent("123");
+  });
+});
+
+describe("the side pane on a tablet", () => {
+  async function renderTablet(): Promise<void> {
+    await renderApp();
+    const window = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+    act(() => Dimensions.set({ window, screen: window }));
+  }
+
+  test("stores in a register after STO, and otherwise recalls it", async () => {
+    await renderTablet();
+
+    await pressKeys("42 STO");
+    await tap("Store in M3", "clear", "Recall M3");
+
+    expect(getFigure("Result")).toHaveTextContent("42.00");
+  });
+
+  test("reloads a recent calculation", async () => {
+    await renderTablet();
+
+    await pressKeys("6 × 7 = C");
+    await tap("Reload 6 × 7 = 42.00");
+
+    expect(screen.getByText("6 × 7 =")).toBeOnTheScreen();
   });
 });
 

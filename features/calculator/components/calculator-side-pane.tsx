@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
+import { useStore } from "zustand";
 
 import { SPACING } from "@/config/design-tokens";
 import { showErrorToast } from "@/core/feedback/toast";
+import { DIGIT_KEYS } from "@/features/calculator/services/reduce-calculator";
+import type { Calculator } from "@/features/calculator/store";
 import { ListCard, Section } from "@/shared/components/card";
 import { RegisterGrid } from "@/shared/components/register-grid";
 import { Text } from "@/shared/components/text";
@@ -10,7 +13,6 @@ import { Touchable } from "@/shared/components/touchable";
 import { formatTextParts } from "@/shared/format/format-number";
 import { openTool } from "@/shared/navigation/open-screen";
 import { loadHistoryInputs, useHistoryEntries, type HistoryEntry } from "@/stores/history-store";
-import { getMemoryValue } from "@/stores/memory-store";
 import { useNumberFormat } from "@/stores/settings-store";
 
 const RECENT_ENTRY_COUNT = 8;
@@ -56,21 +58,21 @@ function RecentCalculations(): ReactElement {
   );
 }
 
-interface CalculatorSidePaneProps {
-  readonly onRecall: (value: number) => void;
-}
-
 /** The memory registers and the latest calculations, beside the keypad on a tablet. */
-export function CalculatorSidePane({ onRecall }: CalculatorSidePaneProps): ReactElement {
-  function recallRegister(index: number): void {
-    const value = getMemoryValue(index);
-    if (value !== null) onRecall(value);
+export function CalculatorSidePane({ calculator }: { readonly calculator: Calculator }): ReactElement {
+  const pendingMemoryKey = useStore(calculator.store, (state) => state.pendingMemoryKey);
+  const isStoring = pendingMemoryKey === "STO" || pendingMemoryKey === "M+";
+
+  /** A register stands for its digit key, and implies RCL when no memory key is waiting. */
+  function selectRegister(index: number): void {
+    if (pendingMemoryKey === null) calculator.enterInput("RCL");
+    calculator.enterInput(DIGIT_KEYS[index]);
   }
 
   return (
     <ScrollView contentContainerStyle={{ padding: SPACING.lg, gap: SPACING.lg }}>
       <Section title="Memory">
-        <RegisterGrid action="recall" onSelect={recallRegister} />
+        <RegisterGrid action={isStoring ? "store" : "recall"} onSelect={selectRegister} />
       </Section>
       <Section title="Recent">
         <RecentCalculations />

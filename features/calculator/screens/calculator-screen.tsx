@@ -26,7 +26,7 @@ export function CalculatorScreen(): ReactElement {
         </Column>
         {isWideLayout && (
           <Column flex={2} flexBasis={0}>
-            <CalculatorSidePane onRecall={calculator.enterInput} />
+            <CalculatorSidePane calculator={calculator} />
           </Column>
         )}
       </Row>

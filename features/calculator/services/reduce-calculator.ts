@@ -31,7 +31,8 @@ import {
   toggleSign,
 } from "./edit-expression";
 
-type DigitKey = "0" | "1" | "2" | "3" | "4" | "5" | "6" | "7" | "8" | "9";
+export const DIGIT_KEYS = ["0", "1", "2", "3", "4", "5", "6", "7", "8", "9"] as const;
+type DigitKey = (typeof DIGIT_KEYS)[number];
 type EditKey = DigitKey | Exclude<ExpressionSymbol, "negate"> | "±" | "." | "C" | "CE" | "⌫";
 export type CalculatorKey = EditKey | MemoryKey | "=";
 
@@ -51,7 +52,7 @@ interface Transition {
 }
 
 export function isDigitKey(key: CalculatorKey): key is DigitKey {
-  return /^\d$/.test(key);
+  return DIGIT_KEYS.some((digit) => digit === key);
 }
 
 function applyEditKey(
@@ -146,7 +147,7 @@ function applyKey(
 
 /**
  * Returns the state after one key press, and the write to memory or History that it causes.
- * A number as `input` is a pasted or recalled value.
+ * A number as `input` is a pasted value.
  */
 export function reduceCalculator(
   previousState: CalculatorState,

@@ -60,8 +60,8 @@ export const AMORTIZATION_PAGE: ManualPage = {
   steps: [
     "Enter the loan amount, the annual rate and the number of periods.",
     "Leave the payment blank to have it calculated. Add the first payment's date to date the rows.",
-    "Add extra payments to see the interest and time that they save.",
-    "Open the schedule, and tap Export PDF or Export CSV to share it.",
+    "Add Extra payments to see the interest and time that they save.",
+    "Tap Solve to open the schedule. Export PDF or Export CSV shares it.",
   ],
   mistakes: [
     {
@@ -108,9 +108,9 @@ export const CASH_FLOW_PAGE: ManualPage = {
   summary: "Judge an investment",
   steps: [
     "Enter CF0, the amount at the start. An investment is negative.",
-    "Add a row for each later amount, with the number of periods in a row that it repeats.",
+    "Tap Add cash flow for each later amount, and enter how many periods it repeats for.",
     "Enter the discount rate per period. IRR does not need one.",
-    "Read NPV and IRR. Save the list by name to use it again.",
+    "Tap Solve for NPV and IRR. Save list keeps the flows under a name.",
   ],
   mistakes: [
     {

@@ -28,7 +28,7 @@ export const SUMMARY_PAGE: ManualPage = {
     entries: [["x", "62  70  75  78  85  92"]],
     answers: [
       { label: "Mean", value: { value: 77, style: "significant" } },
-      { label: "Sample SD", value: { value: 10.65832989, style: "significant" } },
+      { label: "Sample SD", value: { value: 10.65833008, style: "significant" } },
     ],
     initialInputs: { kind: "one", points: [62, 70, 75, 78, 85, 92].map((x) => ({ x })) },
   },
