@@ -85,7 +85,7 @@ describe("About", () => {
     expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
   });
 
-  test("has a notice for every dependency (run dev/tools/generate-notices.ts to update)", () => {
+  test("has a notice for every dependency (npm run notices updates them)", () => {
     expect(notices.packages.map(({ name }) => name)).toEqual(
       expect.arrayContaining(Object.keys(dependencies)),
     );

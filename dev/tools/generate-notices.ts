@@ -1,4 +1,4 @@
-// Usage: npx tsx dev/tools/generate-notices.ts
+// Usage: npm run notices
 // Writes the license of every direct dependency, and of every package in the release bundles.
 import { execFileSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";

@@ -59,7 +59,11 @@ function RecentCalculations(): ReactElement {
 }
 
 /** The memory registers and the latest calculations, beside the keypad on a tablet. */
-export function CalculatorSidePane({ calculator }: { readonly calculator: Calculator }): ReactElement {
+export function CalculatorSidePane({
+  calculator,
+}: {
+  readonly calculator: Calculator;
+}): ReactElement {
   const pendingMemoryKey = useStore(calculator.store, (state) => state.pendingMemoryKey);
   const isStoring = pendingMemoryKey === "STO" || pendingMemoryKey === "M+";
 
