@@ -91,6 +91,8 @@ export const scenarios: Scenario[] = [
       await app.capture("6-full");
       await app.tap("Plot");
       await app.capture("7-plot");
+      await app.tap("Back");
+      await app.capture("8-back");
     },
   },
   {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useMemo, useRef } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 
 import { MAX_DATA_POINTS } from "@/config/limits";
 import { loadInputs } from "@/features/statistics/data-set-actions";
@@ -20,7 +20,6 @@ import { Icon, IconTile } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
-import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { formatTextParts } from "@/shared/format/format-number";
 import { FieldViewport } from "@/shared/forms/field-viewport";
 import { focusField, useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
@@ -97,13 +96,15 @@ function IncompleteRowsBar({ focusCell }: { readonly focusCell: FocusCell }): Re
 }
 
 /** The virtualized rows of the working set, and one blank row after them. */
-export function EditorTable(): ReactElement {
+export const EditorTable = memo(function EditorTable(): ReactElement {
   const listRef = useRef<FlashListRef<number>>(null);
   const kind = useWorkingSet((set) => set.kind);
   const hasFrequencies = useWorkingSet((set) => set.hasFrequencies);
   const storedRowCount = useWorkingSet(({ rows }) => rows.length);
   const replacementCount = useReplacementCount();
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, setWidth] = useState<number | null>(null);
+  // In a hidden screen every row measures 0 high, and the list would mount them all.
+  const isHidden = width === 0;
   const rowCount = Math.min(storedRowCount + 1, MAX_DATA_POINTS);
 
   const columns = useMemo(() => getColumnKeys({ kind, hasFrequencies }), [kind, hasFrequencies]);
@@ -124,7 +125,7 @@ export function EditorTable(): ReactElement {
   };
 
   return (
-    <Card flex={1} onLayout={handleLayout}>
+    <Card flex={1} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <TableHeader
         columns={columns}
         trailing={
@@ -137,20 +138,22 @@ export function EditorTable(): ReactElement {
         }
       />
       <FieldViewport scrollToOffset={(offset) => listRef.current?.scrollToOffset({ offset })}>
-        {(scrollProps) => (
-          <FlashList
-            key={replacementCount}
-            ref={listRef}
-            data={rowIndexes}
-            keyExtractor={String}
-            renderItem={renderRow}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListFooterComponent={EmptyTableHint}
-            {...scrollProps}
-          />
-        )}
+        {(scrollProps) =>
+          !isHidden && (
+            <FlashList
+              key={replacementCount}
+              ref={listRef}
+              data={rowIndexes}
+              keyExtractor={String}
+              renderItem={renderRow}
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListFooterComponent={EmptyTableHint}
+              {...scrollProps}
+            />
+          )
+        }
       </FieldViewport>
       <IncompleteRowsBar focusCell={focusCell} />
     </Card>
   );
-}
+});

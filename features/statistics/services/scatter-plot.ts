@@ -1,3 +1,5 @@
+import type { ThemeColors } from "@/config/design-tokens";
+import { type AxisOptions, widenEmptyExtent } from "@/shared/charts/axis";
 import { type CartesianFrame, createCartesianFrame } from "@/shared/charts/cartesian-frame";
 import type { ChartOptions } from "@/shared/charts/chart-options";
 import type { Interval } from "@/shared/charts/linear-scale";
@@ -20,6 +22,8 @@ export interface ScatterPlot {
   readonly findPointIndex: (position: Coordinates) => number | null;
 }
 
+/** As a fraction of the range of the values. */
+const AXIS_MARGIN = 0.07;
 const MAX_TAP_DISTANCE = 32;
 const FORECAST_RADIUS = 5;
 const SELECTION_RADIUS = 8;
@@ -32,9 +36,12 @@ function getDotDiameter(pointCount: number): number {
   return pointCount <= 10 * MAX_SPARSE_POINT_COUNT ? 5 : 2.5;
 }
 
-function getExtent(values: readonly (number | null)[]): Interval {
+/** Fits an axis closely around `values`, so that the points fill the plot and none is on its edge. */
+function fitAxis(values: readonly (number | null)[]): AxisOptions {
   const definedValues = values.filter((value) => value !== null);
-  return [Math.min(...definedValues), Math.max(...definedValues)];
+  const [min, max] = widenEmptyExtent([Math.min(...definedValues), Math.max(...definedValues)]);
+  const margin = (max - min) * AXIS_MARGIN;
+  return { extent: [min - margin, max + margin], isExtentExact: true };
 }
 
 function clampValue(value: number, [min, max]: Interval): number {
@@ -42,23 +49,28 @@ function clampValue(value: number, [min, max]: Interval): number {
 }
 
 /** Draws the part of the line that lies inside the plot area. */
-function renderLine(regression: LinearRegression, frame: CartesianFrame, color: string): string {
+function renderLine(
+  regression: LinearRegression,
+  frame: CartesianFrame,
+  colors: ThemeColors,
+): string {
   const [start, end] = frame.xDomain.map((edgeX) => {
     const edgeY = forecastY(regression, edgeX);
     const y = clampValue(edgeY, frame.yDomain);
     const x = y === edgeY ? edgeX : clampValue(forecastX(regression, y) ?? edgeX, frame.xDomain);
     return { x: frame.scaleX(x), y: frame.scaleY(y) };
   });
-  return renderSvgElement("line", {
-    id: "fitted-line",
-    x1: start.x,
-    y1: start.y,
-    x2: end.x,
-    y2: end.y,
-    stroke: color,
-    "stroke-width": 2.5,
-    "stroke-linecap": "round",
-  });
+  const line = { x1: start.x, y1: start.y, x2: end.x, y2: end.y, "stroke-linecap": "round" };
+  // The outline separates the line from a dense cloud of points.
+  return (
+    renderSvgElement("line", { ...line, stroke: colors.surface, "stroke-width": 5 }) +
+    renderSvgElement("line", {
+      id: "fitted-line",
+      ...line,
+      stroke: colors.accentFill,
+      "stroke-width": 2.5,
+    })
+  );
 }
 
 /** Draws every point in one path, as a short segment with round caps: one native view in all. */
@@ -89,8 +101,8 @@ export function createScatterPlot(
   const { colors } = options;
   const frame = createCartesianFrame(
     {
-      x: { extent: getExtent([x.min, x.max, ...forecasts.map((forecast) => forecast.x)]) },
-      y: { extent: getExtent([y.min, y.max, ...forecasts.map((forecast) => forecast.y)]) },
+      x: fitAxis([x.min, x.max, ...forecasts.map((forecast) => forecast.x)]),
+      y: fitAxis([y.min, y.max, ...forecasts.map((forecast) => forecast.y)]),
     },
     options,
   );
@@ -125,7 +137,7 @@ export function createScatterPlot(
   }
 
   function renderSvg(selectedIndex?: number): string {
-    const line = regression === null ? "" : renderLine(regression, frame, colors.accentFill);
+    const line = regression === null ? "" : renderLine(regression, frame, colors);
     const dots = renderPoints(points, frame, colors.primary);
     return renderSvgDocument(options, [
       frame.markup,
