@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useRef } from "react";
 
 import { MAX_DATA_POINTS } from "@/config/limits";
 import { loadInputs } from "@/features/statistics/data-set-actions";
@@ -20,6 +20,7 @@ import { Icon, IconTile } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { formatTextParts } from "@/shared/format/format-number";
 import { FieldViewport } from "@/shared/forms/field-viewport";
 import { focusField, useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
@@ -28,6 +29,7 @@ import { useNumberFormat } from "@/stores/settings-store";
 
 import { EditorRow } from "./editor-row";
 import { TableHeader } from "./table-columns";
+import { UnmountWhenCollapsed } from "./unmount-when-collapsed";
 
 type FocusCell = (rowIndex: number, column: ColumnKey) => void;
 
@@ -102,9 +104,7 @@ export const EditorTable = memo(function EditorTable(): ReactElement {
   const hasFrequencies = useWorkingSet((set) => set.hasFrequencies);
   const storedRowCount = useWorkingSet(({ rows }) => rows.length);
   const replacementCount = useReplacementCount();
-  const [width, setWidth] = useState<number | null>(null);
-  // In a hidden screen every row measures 0 high, and the list would mount them all.
-  const isHidden = width === 0;
+  const [width, handleLayout] = useMeasuredWidth();
   const rowCount = Math.min(storedRowCount + 1, MAX_DATA_POINTS);
 
   const columns = useMemo(() => getColumnKeys({ kind, hasFrequencies }), [kind, hasFrequencies]);
@@ -125,7 +125,7 @@ export const EditorTable = memo(function EditorTable(): ReactElement {
   };
 
   return (
-    <Card flex={1} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Card flex={1} onLayout={handleLayout}>
       <TableHeader
         columns={columns}
         trailing={
@@ -137,9 +137,9 @@ export const EditorTable = memo(function EditorTable(): ReactElement {
           />
         }
       />
-      <FieldViewport scrollToOffset={(offset) => listRef.current?.scrollToOffset({ offset })}>
-        {(scrollProps) =>
-          !isHidden && (
+      <UnmountWhenCollapsed>
+        <FieldViewport scrollToOffset={(offset) => listRef.current?.scrollToOffset({ offset })}>
+          {(scrollProps) => (
             <FlashList
               key={replacementCount}
               ref={listRef}
@@ -150,9 +150,9 @@ export const EditorTable = memo(function EditorTable(): ReactElement {
               ListFooterComponent={EmptyTableHint}
               {...scrollProps}
             />
-          )
-        }
-      </FieldViewport>
+          )}
+        </FieldViewport>
+      </UnmountWhenCollapsed>
       <IncompleteRowsBar focusCell={focusCell} />
     </Card>
   );
