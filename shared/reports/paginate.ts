@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+
 /** Markup that is never split across pages, with an upper bound of its height in CSS pixels. */
 export interface Block {
   readonly html: string;
@@ -18,6 +20,8 @@ interface PaginationInput {
 }
 
 const MAX_ROWS_PER_PAGE = 40;
+/** A table starts on the next page unless this many of its rows fit under the blocks. */
+const MIN_OPENING_ROWS = 4;
 
 /** Fills pages with `blocks` and then `rows`. Returns at least one page, and no empty later page. */
 export function paginate(input: PaginationInput): PageContent[] {
@@ -39,6 +43,8 @@ export function paginate(input: PaginationInput): PageContent[] {
     page.blocks.push(block);
     usedHeight += block.height;
   }
+  const openingHeight = sum(input.rows.slice(0, MIN_OPENING_ROWS), (row) => row.height);
+  if (input.rows.length > 0 && isOverflowing(tableHeaderHeight + openingHeight)) startPage();
   for (const row of input.rows) {
     if (page.rows.length === MAX_ROWS_PER_PAGE || isOverflowing(tableHeaderHeight + row.height)) {
       startPage();

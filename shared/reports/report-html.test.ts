@@ -70,6 +70,14 @@ test("rows that wrap onto two lines take more pages", () => {
   expect(getRowNumbers(pages[1])).toHaveLength(24);
 });
 
+test("a table starts on the next page when fewer than four rows would fit", () => {
+  const chart = { title: "Tall", height: 640, renderSvg: () => "" };
+
+  const pages = renderPages({ ...createReport(10), chart });
+
+  expect(pages.map((page) => getRowNumbers(page).length)).toEqual([0, 10]);
+});
+
 test("a report without a table is one page", () => {
   const { table: _table, ...report } = createReport(0);
 

@@ -9,7 +9,7 @@ import type { ReportText } from "./report";
 export const REPORT_DISCLAIMER =
   "Results are informational only and are not professional advice. Verify them before you act.";
 
-export function toTextParts(text: ReportText): readonly TextPart[] {
+function toTextParts(text: ReportText): readonly TextPart[] {
   return typeof text === "string" || "value" in text ? [text] : text;
 }
 

@@ -16,6 +16,10 @@ async function scrollTable(app: AppDriver, distance: number): Promise<void> {
   await app.page.mouse.wheel(0, distance);
 }
 
+async function waitForPreviewText(app: AppDriver, text: string): Promise<void> {
+  await app.page.frameLocator("iframe").getByText(text).first().waitFor();
+}
+
 export const scenarios: Scenario[] = [
   {
     name: "amortization",
@@ -57,7 +61,7 @@ export const scenarios: Scenario[] = [
       await app.capture("4-savings");
       await app.tap("Export PDF");
       await app.enterText("Prepared for", "Acme Ltd");
-      await app.page.waitForTimeout(1000);
+      await waitForPreviewText(app, "Prepared for Acme Ltd");
       await app.capture("5-preview");
     },
   },
@@ -73,6 +77,7 @@ export const scenarios: Scenario[] = [
       await app.tap("Back", "Back", "Time value of money", "Try a savings goal", "Amortize");
       await app.capture("3-not-a-loan");
       await app.tap("Export PDF");
+      await waitForPreviewText(app, "Page 1 of 1");
       await app.capture("4-tvm-preview");
     },
   },

@@ -19,10 +19,9 @@ export function LoanScreen(): ReactElement {
       helpTool="amort"
       actions={[{ icon: "eraser", label: "Clear all fields", onPress: clearLoan }]}
     >
-      <ScrollContent result={<LoanResult />}>
+      <ScrollContent result={<LoanResult />} details={<LoanOptionFields />}>
         <LoanFields />
         <Button label="Solve" onPress={submitLoan} />
-        <LoanOptionFields />
       </ScrollContent>
     </Screen>
   );

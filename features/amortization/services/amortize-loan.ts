@@ -78,7 +78,7 @@ export function amortizeLoan(inputs: LoanInputs): Amortization | AmortizationFai
   if (failure) return failure;
 
   const schedule = buildSchedule(inputs);
-  if (!Number.isFinite(schedule.totalPaid)) return OVERFLOW_FAILURE;
+  if (![schedule.payment, schedule.totalPaid].every(Number.isFinite)) return OVERFLOW_FAILURE;
 
   const { firstPaymentDate, paymentsPerYear } = inputs;
   const calendar = firstPaymentDate
