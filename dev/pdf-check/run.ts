@@ -4,11 +4,12 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
-import { launchChromium } from "@/dev/launch-chromium";
 import { type Paper, PAPERS } from "@/shared/reports/paper";
 import { renderReportHtml } from "@/shared/reports/report-html";
 import { formatReportText, REPORT_DISCLAIMER } from "@/shared/reports/report-text";
 import type { Browser } from "playwright-core";
+
+import { launchChromium } from "@/dev/launch-chromium";
 
 import { PDF_CASES, type PdfCase } from "./cases";
 
