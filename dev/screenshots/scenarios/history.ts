@@ -73,6 +73,7 @@ export const scenarios: Scenario[] = [
       await app.tap("Cancel", "Export history");
       await app.capture("6-export");
       await app.tap("Export PDF");
+      await app.page.waitForTimeout(1000);
       await app.capture("7-report");
     },
   },
