@@ -102,7 +102,12 @@ describe("full storage", () => {
   function createCalculation(index: number) {
     const summaryParts = [`Entry ${index}`];
     if (index % LARGE_ENTRY_INTERVAL !== 0) {
-      return { tool: "cashflow" as const, inputs: createCashFlows(index), result: {}, summaryParts };
+      return {
+        tool: "cashflow" as const,
+        inputs: createCashFlows(index),
+        result: {},
+        summaryParts,
+      };
     }
     // Ten distinct sets, each recorded twice.
     const inputs = { kind: "two", points: createDataSet(-(index % 500)).rows };
@@ -117,13 +122,15 @@ describe("full storage", () => {
   async function countIntactRecords() {
     const counts = { entries: 0, sets: 0, lists: 0, scales: customScalesStore.getValue().length };
     for (const [index, entry] of [...getHistoryEntries()].reverse().entries()) {
-      if (isSameJson(await loadHistoryInputs(entry), createCalculation(index).inputs)) counts.entries++;
+      if (isSameJson(await loadHistoryInputs(entry), createCalculation(index).inputs))
+        counts.entries++;
     }
     for (const [index, id] of setIds.entries()) {
       if (isSameJson(await loadSavedSet(findSavedSet(id)!), createDataSet(index))) counts.sets++;
     }
     for (const [index, id] of listIds.entries()) {
-      if (isSameJson(await loadSavedList(findSavedList(id)!), createCashFlows(index))) counts.lists++;
+      if (isSameJson(await loadSavedList(findSavedList(id)!), createCashFlows(index)))
+        counts.lists++;
     }
     return counts;
   }

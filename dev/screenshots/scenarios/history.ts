@@ -1,7 +1,8 @@
 import type { NumberStyle, TextPart } from "@/config/number-styles";
 import type { ToolKind } from "@/config/tool-kinds";
-import { type AppDriver, type Scenario, WIDEST_FORMAT } from "@/dev/screenshots/app-driver";
 import type { HistoryEntry } from "@/stores/history-store";
+
+import { type AppDriver, type Scenario, WIDEST_FORMAT } from "@/dev/screenshots/app-driver";
 
 const HOUR_MS = 3_600_000;
 
@@ -12,13 +13,36 @@ function style(value: number, numberStyle: NumberStyle = "plain"): TextPart {
 /** One summary for each of several tools, with amounts multiplied by `factor`. */
 function createSummaries(factor: number): [ToolKind, TextPart[]][] {
   return [
-    ["tvm", ["PMT ", style(-1199.101 * factor, "amount"), " · ", style(360), " at ", style(6, "plainPercent")]],
+    [
+      "tvm",
+      [
+        "PMT ",
+        style(-1199.101 * factor, "amount"),
+        " · ",
+        style(360),
+        " at ",
+        style(6, "plainPercent"),
+      ],
+    ],
     ["cashflow", ["NPV ", style(243.426 * factor, "amount"), " · IRR ", style(23.375, "percent")]],
-    ["keypad", ["(", style(1250 * factor), " + ", style(380 * factor), ") × 12 = ", style(19560 * factor, "amount")]],
+    [
+      "keypad",
+      [
+        "(",
+        style(1250 * factor),
+        " + ",
+        style(380 * factor),
+        ") × 12 = ",
+        style(19560 * factor, "amount"),
+      ],
+    ],
     ["scale", [style(2, "meters"), " m · 40 mm at 1:50"]],
     ["percent", ["Margin ", style(25, "percent"), " · cost ", style(60 * factor)]],
     ["stats2", ["r ", style(0.98712, "correlation"), " · ", style(5000), " points"]],
-    ["rate", ["Effective ", style(12.6825, "percent"), " · ", style(12, "plainPercent"), " monthly"]],
+    [
+      "rate",
+      ["Effective ", style(12.6825, "percent"), " · ", style(12, "plainPercent"), " monthly"],
+    ],
   ];
 }
 
@@ -28,7 +52,15 @@ function createEntries(entryCount: number, factor: number): HistoryEntry[] {
     const [tool, summaryParts] = summaries[index % summaries.length];
     const ageHours = 24 * Math.floor(index / 3) + 0.3 * (index % 3);
     const createdAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
-    return { id: String(index), tool, inputs: {}, result: {}, summary: "", summaryParts, createdAt };
+    return {
+      id: String(index),
+      tool,
+      inputs: {},
+      result: {},
+      summary: "",
+      summaryParts,
+      createdAt,
+    };
   });
 }
 
