@@ -22,6 +22,7 @@ export const scenarios: Scenario[] = [
       await restoreFromFile(app, Buffer.from("x,y"));
       await app.capture("3-refused-file");
       await restoreFromFile(app, readFileSync(BACKUP_PATH));
+      await app.findByLabel("Restore").waitFor();
       await app.capture("4-restore");
       await app.tap("Restore");
       await app.capture("5-restored");
