@@ -3,7 +3,7 @@ export const MAX_EXPRESSION_TOKENS = 200;
 export const MAX_OPEN_PARENTHESES = 20;
 export const MEMORY_REGISTER_COUNT = 10;
 
-export const MAX_PERIODS_PER_YEAR = 1_000_000;
+export const MAX_PERIODS_PER_YEAR = 1_000_000_000;
 export const MAX_SCHEDULE_PERIODS = 1200;
 export const MAX_CASH_FLOW_ROWS = 100;
 export const MAX_CASH_FLOW_REPEAT_COUNT = 99;

@@ -1,6 +1,7 @@
 import type { Settings } from "@/stores/settings-store";
 import type { Locator, Page } from "playwright-core";
 
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "@/config/design-tokens";
 import { toSpokenKeyLabels } from "@/dev/key-labels";
 
 /** Long enough for a sheet or the tab indicator to finish moving. */
@@ -76,10 +77,16 @@ export class AppDriver {
     await this.page.mouse.wheel(0, distance);
   }
 
+  private async waitForBackground({ background }: ThemeColors): Promise<void> {
+    const channels = [1, 3, 5].map((index) => parseInt(background.slice(index, index + 2), 16));
+    await this.page.locator(`[data-testid=app-root][style*="rgb(${channels.join(", ")})"]`).waitFor();
+  }
+
   /** Writes the current state in both themes. */
   async capture(stateName: string): Promise<void> {
     for (const colorScheme of ["light", "dark"] as const) {
       await this.page.emulateMedia({ colorScheme });
+      await this.waitForBackground(colorScheme === "dark" ? DARK_COLORS : LIGHT_COLORS);
       await this.page.waitForTimeout(SETTLE_MS);
       await this.page.screenshot({ path: `${this.pathPrefix}-${stateName}-${colorScheme}.png` });
     }

@@ -16,11 +16,19 @@ const OUTPUT_DIRECTORY = path.resolve("screenshots");
 const ACTION_TIMEOUT_MS = 20_000;
 const CONCURRENT_PAGE_COUNT = 3;
 
-const VIEWPORTS: Readonly<Record<string, { width: number; height: number; scale: number }>> = {
-  phone: { width: 390, height: 844, scale: 2 },
-  small: { width: 360, height: 640, scale: 2 },
-  tablet: { width: 820, height: 1180, scale: 1 },
-  landscape: { width: 1180, height: 820, scale: 1 },
+interface Viewport {
+  readonly width: number;
+  readonly height: number;
+  readonly scale: number;
+  /** The status bar, and the home bar or Android's three navigation buttons. */
+  readonly insets: { readonly top: number; readonly bottom: number };
+}
+
+const VIEWPORTS: Readonly<Record<string, Viewport>> = {
+  phone: { width: 390, height: 844, scale: 2, insets: { top: 47, bottom: 34 } },
+  small: { width: 360, height: 640, scale: 2, insets: { top: 24, bottom: 48 } },
+  tablet: { width: 820, height: 1180, scale: 1, insets: { top: 24, bottom: 20 } },
+  landscape: { width: 1180, height: 820, scale: 1, insets: { top: 24, bottom: 20 } },
 };
 
 const BASE_SETTINGS = {
@@ -58,7 +66,7 @@ async function runScenario(
   scenario: Scenario,
   viewportName: string,
 ): Promise<void> {
-  const { scale, ...viewport } = VIEWPORTS[viewportName];
+  const { scale, insets, ...viewport } = VIEWPORTS[viewportName];
   const documents = { settings: { ...BASE_SETTINGS, ...scenario.settings }, ...scenario.documents };
   const localStorage = Object.entries(documents).map(([name, data]) => ({
     name: `quoin/document/${name}`,
@@ -79,6 +87,8 @@ async function runScenario(
   });
 
   const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   const title = `${viewportName}/${scenario.name}`;
   const reportFailure = (error: unknown): void => {
     console.error(`FAILED ${title}: ${String(error).slice(0, 600)}`);

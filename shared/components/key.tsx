@@ -88,6 +88,7 @@ function UnmemoizedKey<Id extends string>({
   }, [id, isDisabled, onPress, pressProgress]);
 
   const { fill, border, content } = KEY_TONES[tone];
+  const isWord = label.length > 3;
   const isSymbol = label.length === 1 && tone !== "function" && caption === undefined;
   return (
     <GestureDetector gesture={gesture}>
@@ -123,9 +124,11 @@ function UnmemoizedKey<Id extends string>({
             <Text
               color={`$${content}`}
               fontFamily={isSymbol ? FONT_FAMILIES.medium : FONT_FAMILIES.semibold}
-              fontSize={isSymbol ? 25 : 15}
+              fontSize={isSymbol ? 25 : isWord ? 14 : 15}
               lineHeight={isSymbol ? 30 : 19}
               maxFontSizeMultiplier={1.2}
+              numberOfLines={1}
+              adjustsFontSizeToFit={isWord}
             >
               {label}
             </Text>

@@ -13,13 +13,15 @@ import { create } from "zustand";
 import { MAX_CONTENT_WIDTH, MOTION, RADII, SPACING } from "@/config/design-tokens";
 import { useHardwareBack } from "@/core/navigation/use-hardware-back";
 import { FieldViewport } from "@/shared/forms/field-viewport";
-import { closeNumberPad } from "@/shared/forms/number-pad-store";
+import { closeNumberPad, useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
 import { useColors } from "@/shared/theme/use-colors";
 
 import { IconButton } from "./button";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
 
+/** Keeps the title of a tall sheet clear of a toast. */
+const TOAST_CLEARANCE = 48;
 const ANIMATION_CONFIG = { duration: MOTION.standardMs };
 
 const useOpenSheetCount = create<number>(() => 0);
@@ -91,8 +93,9 @@ function SheetFrame(props: SheetProps): ReactElement {
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   const sheetRef = useRef<BottomSheet>(null);
   const [containerHeight, setContainerHeight] = useState<number>();
-  // The library does not move a sheet to position 0 when its container shrinks, so a gap stays.
-  const maxHeight = containerHeight && containerHeight - insets.top - SPACING.sm;
+  // Never 0: the library does not move a sheet to position 0 when its container shrinks.
+  const topGap = useIsNumberPadOpen() ? SPACING.sm : TOAST_CLEARANCE;
+  const maxHeight = containerHeight && containerHeight - insets.top - topGap;
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();

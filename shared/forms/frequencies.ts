@@ -28,6 +28,6 @@ export function findFrequency(periodsPerYear: number): Frequency | undefined {
 export const periodsPerYearSchema = z
   .number()
   .positive("Enter a count above 0")
-  .max(MAX_PERIODS_PER_YEAR, "Enter at most one million");
+  .max(MAX_PERIODS_PER_YEAR, "Enter at most one billion");
 
 export const compoundingSchema = z.union([periodsPerYearSchema, z.literal("continuous")]);

@@ -68,3 +68,12 @@ const printWarning = console.warn;
 console.warn = (...parts) => {
   if (!String(parts[0]).includes("scrollable node handle")) printWarning(...parts);
 };
+
+// These components end a transition from a timer, which can fire between two steps of a test.
+const TIMER_DRIVEN_COMPONENTS = ["Sheet", "BottomTabView", "ToastHost"];
+const printError = console.error;
+console.error = (...parts) => {
+  const isExpected =
+    String(parts[0]).includes("not wrapped in act") && TIMER_DRIVEN_COMPONENTS.includes(parts[1]);
+  if (!isExpected) printError(...parts);
+};
