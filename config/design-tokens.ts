@@ -57,6 +57,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADII = { card: 14, result: 20, sheet: 24, full: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const MAX_CONTENT_WIDTH = 640;
 /** From this window width, a screen with a side pane shows two columns. */
 export const WIDE_LAYOUT_MIN_WIDTH = 760;
@@ -76,6 +77,9 @@ export const FONT_FAMILIES = {
 
 /** Advance width of every IBM Plex Mono glyph, as a fraction of the font size. */
 export const MONO_GLYPH_WIDTH = 0.6;
+
+/** A figure shrinks to this size before it wraps or scrolls. */
+export const MIN_FIGURE_FONT_SIZE = 11;
 
 export const TEXT_STYLES = {
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },

@@ -1,8 +1,9 @@
-import { App } from "@/app/app";
-import { nativeDevice } from "@/core/device/native-device";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
+
+import { App } from "@/app/app";
+import { nativeDevice } from "@/core/device/native-device";
 
 import { browserDevice } from "./stand-ins/browser-device";
 import { createFakeAdSlot, parseAdBehavior } from "./stand-ins/fake-ad-slot";

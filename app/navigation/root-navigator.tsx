@@ -29,20 +29,11 @@ function TabStack(): ReactElement {
   const tabName = useRoute().name as TabName;
   return (
     <Stack.Navigator initialRouteName={TAB_ROOT_ROUTES[tabName]} screenOptions={NO_HEADER}>
-      {Object.entries({
-        Calculator: Blank,
-        Statistics: Blank,
-        Scales: Blank,
-        ...(TAB_SCREENS as object),
-      }).map(([name, component]) => (
+      {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>
   );
-}
-
-function Blank(): null {
-  return null;
 }
 
 export const RootNavigator = memo(function RootNavigator({
@@ -92,7 +83,7 @@ export const RootNavigator = memo(function RootNavigator({
           )}
         </Stack.Screen>
         {/* Above the tabs, so the preview has no tab bar and no ad. */}
-        <Stack.Screen name="ReportPreview" component={ReportPreview ?? Blank} />
+        <Stack.Screen name="ReportPreview" component={ReportPreview} />
       </Stack.Navigator>
     </NavigationContainer>
   );

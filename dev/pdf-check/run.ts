@@ -4,12 +4,13 @@ import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { after, before, test } from "node:test";
 
-import { type Paper, PAPERS } from "@/shared/reports/paper";
-import { renderReportHtml } from "@/shared/reports/report-html";
-import { formatReportText, REPORT_DISCLAIMER } from "@/shared/reports/report-text";
 import type { Browser } from "playwright-core";
 
+import { DISCLAIMER } from "@/config/disclaimer";
 import { launchChromium } from "@/dev/launch-chromium";
+import { type Paper, PAPERS } from "@/shared/reports/paper";
+import { renderReportHtml } from "@/shared/reports/report-html";
+import { formatReportText } from "@/shared/reports/report-text";
 
 import { PDF_CASES, type PdfCase } from "./cases";
 
@@ -53,7 +54,7 @@ function checkPaperSize(pdfPath: string, paper: Paper): void {
 function checkRepeatedText(pages: readonly string[], { report, numberFormat }: PdfCase): void {
   const repeatedTexts = [
     report.title,
-    REPORT_DISCLAIMER,
+    DISCLAIMER,
     ...report.totals.flatMap(({ label, value }) => [label, formatReportText(value, numberFormat)]),
     report.table?.columns.map((column) => column.header).join(" ") ?? "",
   ];

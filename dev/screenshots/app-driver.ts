@@ -1,8 +1,8 @@
-import type { Settings } from "@/stores/settings-store";
 import type { Locator, Page } from "playwright-core";
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "@/config/design-tokens";
 import { toSpokenKeyLabels } from "@/dev/key-labels";
+import type { Settings } from "@/stores/settings-store";
 
 /** Long enough for a sheet or the tab indicator to finish moving. */
 const SETTLE_MS = 400;
@@ -79,7 +79,9 @@ export class AppDriver {
 
   private async waitForBackground({ background }: ThemeColors): Promise<void> {
     const channels = [1, 3, 5].map((index) => parseInt(background.slice(index, index + 2), 16));
-    await this.page.locator(`[data-testid=app-root][style*="rgb(${channels.join(", ")})"]`).waitFor();
+    await this.page
+      .locator(`[data-testid=app-root][style*="rgb(${channels.join(", ")})"]`)
+      .waitFor();
   }
 
   /** Writes the current state in both themes. */

@@ -1,9 +1,10 @@
-import type { DatePickerProps, Device, HtmlViewProps } from "@/core/device/device";
-import type { PickTextFileOptions, PickTextFileResult } from "@/core/files/file-gateway";
-import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import dayjs from "dayjs";
 import { type ChangeEvent, createElement, type ReactElement } from "react";
 import { View } from "react-native";
+
+import type { DatePickerProps, Device, HtmlViewProps } from "@/core/device/device";
+import type { PickTextFileOptions, PickTextFileResult } from "@/core/files/file-gateway";
+import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 
 /** An iframe ignores the viewport tag, so the stand-in zooms the document to the same effect. */
 function BrowserHtmlView({ html, label, onLoad }: HtmlViewProps): ReactElement {

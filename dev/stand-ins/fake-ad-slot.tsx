@@ -1,7 +1,8 @@
+import type { ReactElement } from "react";
+
 import type { AdSlot } from "@/core/ads/ad-slot";
 import { Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
-import type { ReactElement } from "react";
 
 const BANNER_HEIGHT = 50;
 

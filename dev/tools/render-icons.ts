@@ -3,7 +3,6 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
-
 import { launchChromium } from "@/dev/launch-chromium";
 const ASSETS_DIRECTORY = path.join(__dirname, "../../assets");
 const IMAGE_SIZE = 1024;

@@ -1,7 +1,7 @@
-import { getStringAsync } from "expo-clipboard";
 import { createStore, type StoreApi } from "zustand";
 
 import { MEMORY_REGISTER_COUNT } from "@/config/limits";
+import { readClipboardText } from "@/core/device/clipboard";
 import { parseLocalizedNumber } from "@/shared/format/parse-localized-number";
 import { recordCalculation } from "@/shared/history/record-calculation";
 import { getMemoryValue, setMemoryValue } from "@/stores/memory-store";
@@ -52,8 +52,7 @@ export function createCalculator(): Calculator {
   }
 
   async function pasteClipboard(): Promise<void> {
-    // A refused clipboard permission reads as an empty clipboard.
-    const text = await getStringAsync().catch(() => "");
+    const text = await readClipboardText();
     const value = parseLocalizedNumber(text, getSettings().separator);
     if (value !== null) enterInput(value);
     else store.setState({ pendingMemoryKey: null, notice: "The clipboard holds no number" });

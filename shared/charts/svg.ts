@@ -1,4 +1,5 @@
 import { FONT_FAMILIES, MONO_GLYPH_WIDTH } from "@/config/design-tokens";
+import { escapeMarkup } from "@/shared/format/escape-markup";
 
 type SvgAttributes = Readonly<Record<string, string | number>>;
 
@@ -15,10 +16,6 @@ export const LABEL_FONT_SIZE = 11;
 /** The screen uses the first family. A report has no bundled font and uses a later one. */
 const LABEL_FONT_FAMILY = `${FONT_FAMILIES.mono}, Menlo, monospace`;
 
-function escapeXml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 /** Rounds to a hundredth of a point, which keeps the markup short and free of exponents. */
 export function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * 100) / 100;
@@ -28,7 +25,7 @@ export function roundCoordinate(coordinate: number): number {
 export function renderSvgElement(name: string, attributes: SvgAttributes, content = ""): string {
   const attributeMarkup = Object.entries(attributes).map(
     ([key, value]) =>
-      ` ${key}="${typeof value === "number" ? roundCoordinate(value) : escapeXml(value)}"`,
+      ` ${key}="${typeof value === "number" ? roundCoordinate(value) : escapeMarkup(value)}"`,
   );
   return `<${name}${attributeMarkup.join("")}>${content}</${name}>`;
 }
@@ -45,7 +42,7 @@ export function renderSvgText(text: string, options: SvgTextOptions): string {
       "font-family": LABEL_FONT_FAMILY,
       "font-size": LABEL_FONT_SIZE,
     },
-    escapeXml(text),
+    escapeMarkup(text),
   );
 }
 

@@ -4,7 +4,7 @@ import { SvgXml } from "react-native-svg";
 
 import { useMeasuredWidth } from "./use-measured-width";
 
-interface ChartProps {
+export interface ChartProps {
   readonly height: number;
   /** What the chart shows, in words, for screen readers. */
   readonly summary: string;

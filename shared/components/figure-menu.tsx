@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { create } from "zustand";
 
 import { showErrorToast, showToast } from "@/core/feedback/toast";
@@ -39,6 +39,7 @@ async function copyFigure(text: string): Promise<void> {
 export function FigureMenu(): ReactElement {
   const figure = useFigureMenuStore((state) => state.figure);
   const value = figure?.value;
+  useEffect(() => closeFigureMenu, []);
   return (
     <Sheet isOpen={figure !== null} title={figure?.label ?? ""} onClose={closeFigureMenu}>
       <Text variant="mainFigure" fontSize={24} lineHeight={30}>

@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
-import { Pressable, useWindowDimensions } from "react-native";
+import { Pressable } from "react-native";
 
 import {
+  MIN_FIGURE_FONT_SIZE,
   MONO_GLYPH_WIDTH,
   TEXT_STYLES,
   type ColorName,
   type TextVariant,
 } from "@/config/design-tokens";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 
 import { openFigureMenu } from "./figure-menu";
 import { Text } from "./text";
 import { useMeasuredWidth } from "./use-measured-width";
 
-const MIN_FONT_SIZE = 12;
 /** The largest figures are legible already; scaled further, they would push the keys off screen. */
 const MAX_FONT_SIZE = 56;
-const MAX_FONT_SCALE = 2;
 const MENU_ACTIONS = [{ name: "longpress", label: "Copy or store in memory" }];
 
 export interface FigureContent {
@@ -44,10 +44,10 @@ export function Figure({
   align = "left",
 }: FigureProps): ReactElement {
   const [width, handleLayout] = useMeasuredWidth();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const preferredSize = Math.min(TEXT_STYLES[variant].fontSize * fontScale, MAX_FONT_SIZE);
   const fittingSize = ((width ?? Infinity) - 1) / (text.length * MONO_GLYPH_WIDTH);
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
+  const fontSize = Math.max(MIN_FIGURE_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
   const openMenu = (): void => openFigureMenu({ label, text, value });
 
   return (

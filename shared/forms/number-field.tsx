@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, useWindowDimensions } from "react-native";
 
 import { MIN_TOUCH_SIZE, MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
-import { Column, Row } from "@/shared/components/layout";
+import { Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
-import { FieldError } from "./field-error";
+import { FieldRow } from "./field-row";
 import { NUMBER_EDITOR } from "./number-editor";
 import { NumberInput, type NumberInputProps } from "./number-input";
-import { focusField, useIsFieldActive } from "./number-pad-store";
+import { useIsFieldActive } from "./number-pad-store";
 
 export interface NumberFieldProps extends Omit<NumberInputProps, "variant" | "color" | "align"> {
   /** A short code before the label, such as "PV". */
@@ -33,65 +33,52 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const isActive = useIsFieldActive(input.id);
   const numberFormat = useNumberFormat();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = useFontScale();
   const text =
     input.displayText ?? (input.editor ?? NUMBER_EDITOR).format(input.value, numberFormat);
   const characterCount =
-    text === ""
-      ? 0.8 * (input.placeholder?.length ?? 0)
-      : text.length + (input.suffix?.length ?? 0);
+    text === "" ? (input.placeholder?.length ?? 0) : text.length + (input.suffix?.length ?? 0);
   const characterWidth = TEXT_STYLES.fieldFigure.fontSize * MONO_GLYPH_WIDTH * fontScale;
 
   return (
-    <Pressable accessible={false} onPress={() => focusField(input.id)}>
-      <Column
-        paddingHorizontal="$lg"
-        paddingVertical="$xs"
-        backgroundColor={isActive || isSolved ? "$primaryContainer" : "$surface"}
-      >
-        {isActive && (
-          <Column
-            position="absolute"
-            top={0}
-            bottom={0}
-            left={0}
-            width={3}
-            backgroundColor="$primary"
-          />
-        )}
-        {/* A value too long to stand beside the label wraps onto a line of its own. */}
-        <Row flexWrap="wrap" columnGap="$sm">
-          <Row
-            flexGrow={1}
-            flexBasis={(symbol ? 112 : 90) * fontScale}
-            paddingVertical="$xs"
-            aria-hidden
-          >
-            {symbol !== undefined && (
-              <Text variant="label" color="$primary" minWidth={48} paddingRight="$sm">
-                {symbol}
-              </Text>
-            )}
-            <Text color="$textSecondary" flex={1}>
-              {note === undefined ? input.label : `${input.label} · ${note}`}
+    <FieldRow
+      fieldId={input.id}
+      isActive={isActive}
+      isSolved={isSolved}
+      error={error}
+      paddingRight="$lg"
+    >
+      {/* A value too long to stand beside the label wraps onto a line of its own. */}
+      <Row flexWrap="wrap" columnGap="$sm">
+        <Row
+          flexGrow={1}
+          flexBasis={(symbol ? 112 : 90) * fontScale}
+          paddingVertical="$xs"
+          aria-hidden
+        >
+          {symbol !== undefined && (
+            <Text variant="label" color="$primary" minWidth={48} paddingRight="$sm">
+              {symbol}
             </Text>
-          </Row>
-          <Row marginLeft="auto" maxWidth="100%" gap="$sm">
-            <Row
-              flexShrink={1}
-              width={Math.max(MIN_TOUCH_SIZE, (characterCount + 0.6) * characterWidth)}
-            >
-              <NumberInput
-                hint={error ?? (isSolved ? "Solved" : note)}
-                {...input}
-                color={isSolved ? "primary" : "text"}
-              />
-            </Row>
-            {trailing}
-          </Row>
+          )}
+          <Text color="$textSecondary" flex={1}>
+            {note === undefined ? input.label : `${input.label} · ${note}`}
+          </Text>
         </Row>
-        {error !== undefined && <FieldError message={error} />}
-      </Column>
-    </Pressable>
+        <Row marginLeft="auto" maxWidth="100%" gap="$sm">
+          <Row
+            flexShrink={1}
+            width={Math.max(MIN_TOUCH_SIZE, (characterCount + 0.6) * characterWidth)}
+          >
+            <NumberInput
+              hint={error ?? (isSolved ? "Solved" : note)}
+              {...input}
+              color={isSolved ? "primary" : "text"}
+            />
+          </Row>
+          {trailing}
+        </Row>
+      </Row>
+    </FieldRow>
   );
 }

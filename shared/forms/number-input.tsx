@@ -1,8 +1,9 @@
 import { use, useEffect, useRef, type ReactElement } from "react";
-import { Keyboard, TextInput, useWindowDimensions } from "react-native";
+import { Keyboard, TextInput } from "react-native";
 
 import {
   MIN_TOUCH_SIZE,
+  MIN_FIGURE_FONT_SIZE,
   MONO_GLYPH_WIDTH,
   TEXT_STYLES,
   type ColorName,
@@ -12,6 +13,7 @@ import { Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { useColors } from "@/shared/theme/use-colors";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import type { FieldEditor } from "./field-editor";
@@ -21,7 +23,6 @@ import { focusField, useNumberPadStore } from "./number-pad-store";
 import { readNativeEdit } from "./read-native-edit";
 import { PAD_COMMANDS, readPastedText, usePadTarget, type FieldBinding } from "./use-pad-target";
 
-const MIN_FONT_SIZE = 11;
 const CARET_WIDTH = 4;
 
 export interface NumberInputProps extends FieldBinding {
@@ -80,11 +81,11 @@ export function NumberInput(props: NumberInputProps): ReactElement {
 
   const textStyle = TEXT_STYLES[props.variant ?? "fieldFigure"];
   const [width, handleLayout] = useMeasuredWidth();
-  const preferredSize = textStyle.fontSize * Math.min(useWindowDimensions().fontScale, 2);
+  const preferredSize = textStyle.fontSize * useFontScale();
   const fittingSize =
     ((width ?? Infinity) - CARET_WIDTH) /
     (Math.max(1, text.length + suffix.length) * MONO_GLYPH_WIDTH);
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
+  const fontSize = Math.max(MIN_FIGURE_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
 
   return (
     <Row flexGrow={1} onLayout={handleLayout}>

@@ -1,9 +1,9 @@
-import { getStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "@/config/design-tokens";
+import { readClipboardText } from "@/core/device/clipboard";
 import { useHardwareBack } from "@/core/navigation/use-hardware-back";
 import { IconButton } from "@/shared/components/button";
 import { Chip } from "@/shared/components/chip";
@@ -38,8 +38,7 @@ function pressKey(keyId: string): void {
 }
 
 async function pasteClipboard(): Promise<void> {
-  // A refused clipboard permission reads as an empty clipboard.
-  const text = await getStringAsync().catch(() => "");
+  const text = await readClipboardText();
   getTarget()?.pasteText(text);
 }
 

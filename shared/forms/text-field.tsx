@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { RADII, SPACING, TEXT_STYLES } from "@/config/design-tokens";
+import { MAX_FONT_SCALE, RADII, SPACING, TEXT_STYLES } from "@/config/design-tokens";
 import { Column } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { useColors, useThemeName } from "@/shared/theme/use-colors";
@@ -30,7 +30,7 @@ export function TextField({ label, error, ...input }: TextFieldProps): ReactElem
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.selection}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...input}
         onFocus={closeNumberPad}
         style={{

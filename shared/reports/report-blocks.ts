@@ -2,8 +2,8 @@ import { max, range, sum } from "d3-array";
 
 import { LIGHT_COLORS } from "@/config/design-tokens";
 import type { NumberFormat } from "@/config/settings-types";
+import { escapeMarkup } from "@/shared/format/escape-markup";
 
-import { escapeHtml } from "./escape-html";
 import type { Block } from "./paginate";
 import type { Report, ReportChart, ReportField, ReportSection, ReportText } from "./report";
 import { METRICS } from "./report-stylesheet";
@@ -36,9 +36,9 @@ export function renderHeader(
   const titleWidth = (width - BRAND_WIDTH) / BOLD_WIDTH_RATIO;
   return {
     html:
-      `<header><div class="line"><h1>${escapeHtml(report.title)}</h1>` +
+      `<header><div class="line"><h1>${escapeMarkup(report.title)}</h1>` +
       `<p class="brand" style="width:${BRAND_WIDTH}px"><b>QUOIN</b>${formatReportDate(createdAt)}</p></div>` +
-      lines.map((line) => `<p class="muted">${escapeHtml(line)}</p>`).join("") +
+      lines.map((line) => `<p class="muted">${escapeMarkup(line)}</p>`).join("") +
       "</header>",
     height:
       countLines(report.title, titleWidth, METRICS.titleFontSize) * METRICS.titleLineHeight +
@@ -57,8 +57,8 @@ export function renderTotals(totals: readonly ReportField[], context: BlockConte
   const fontSize = Math.max(MIN_TOTAL_FONT_SIZE, Math.min(METRICS.totalFontSize, fittingFontSize));
   const tiles = totals.map(
     ({ label }, index) =>
-      `<div><span class="muted">${escapeHtml(label)}</span> ` +
-      `<b style="font-size:${fontSize}px">${escapeHtml(values[index])}</b></div>`,
+      `<div><span class="muted">${escapeMarkup(label)}</span> ` +
+      `<b style="font-size:${fontSize}px">${escapeMarkup(values[index])}</b></div>`,
   );
   const tileHeights = totals.map(
     ({ label }, index) =>
@@ -83,8 +83,8 @@ function renderField({ label, value }: ReportField, { width, numberFormat }: Blo
   );
   return {
     html:
-      `<div><span class="muted" style="width:${Math.ceil(labelWidth)}px">${escapeHtml(label)}</span> ` +
-      `<b style="width:${Math.ceil(valueWidth)}px">${escapeHtml(valueText)}</b></div>`,
+      `<div><span class="muted" style="width:${Math.ceil(labelWidth)}px">${escapeMarkup(label)}</span> ` +
+      `<b style="width:${Math.ceil(valueWidth)}px">${escapeMarkup(valueText)}</b></div>`,
     height: lineCount * METRICS.lineHeight + 2 * METRICS.rowPadding,
   };
 }
@@ -98,7 +98,7 @@ export function renderSection(section: ReportSection, context: BlockContext): Bl
   );
   return {
     html:
-      `<div class="block"><h2>${escapeHtml(section.title)}</h2>` +
+      `<div class="block"><h2>${escapeMarkup(section.title)}</h2>` +
       `<div class="fields" style="grid-template-rows:repeat(${rowCount},auto)">` +
       `${fields.map((field) => field.html).join("")}</div></div>`,
     height: METRICS.blockGap + METRICS.headingHeight + fieldsHeight,
@@ -109,19 +109,19 @@ export function renderNotes(notes: readonly ReportText[], context: BlockContext)
   const sentences = notes.map((note) => formatReportText(note, context.numberFormat));
   const lineCount = sum(sentences, (sentence) => countLines(sentence, context.width));
   return {
-    html: `<div class="block">${sentences.map((text) => `<p>${escapeHtml(text)}</p>`).join("")}</div>`,
+    html: `<div class="block">${sentences.map((text) => `<p>${escapeMarkup(text)}</p>`).join("")}</div>`,
     height: METRICS.blockGap + lineCount * METRICS.lineHeight,
   };
 }
 
 export function renderChart(chart: ReportChart, { width, numberFormat }: BlockContext): Block {
   const legend = (chart.legend ?? []).map(
-    ({ label, color }) => `<i style="background:${LIGHT_COLORS[color]}"></i>${escapeHtml(label)}`,
+    ({ label, color }) => `<i style="background:${LIGHT_COLORS[color]}"></i>${escapeMarkup(label)}`,
   );
   const svg = chart.renderSvg({ width, height: chart.height, colors: LIGHT_COLORS, numberFormat });
   return {
     html:
-      `<div class="block"><div class="line"><h2>${escapeHtml(chart.title)}</h2>` +
+      `<div class="block"><div class="line"><h2>${escapeMarkup(chart.title)}</h2>` +
       `<p class="legend muted">${legend.join("")}</p></div>${svg}</div>`,
     height: METRICS.blockGap + METRICS.headingHeight + chart.height,
   };

@@ -1,10 +1,11 @@
 import dayjs from "dayjs";
 import Papa from "papaparse";
 
+import { DISCLAIMER } from "@/config/disclaimer";
 import type { NumberFormat, Separator } from "@/config/settings-types";
 
 import type { Report, ReportCell, ReportColumnStyle, ReportField } from "./report";
-import { formatReportText, REPORT_DISCLAIMER } from "./report-text";
+import { formatReportText } from "./report-text";
 
 /** Excel reads a file without this mark in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -48,7 +49,7 @@ export function renderReportCsv(report: Report, format: NumberFormat): string {
     [report.title, ...(report.subtitle ? [report.subtitle] : [])].map(toTextRow),
     report.totals.map(toFieldRow),
     ...report.sections.map(({ title, fields }) => [[title], ...fields.map(toFieldRow)]),
-    [...(report.notes ?? []), REPORT_DISCLAIMER].map(toTextRow),
+    [...(report.notes ?? []), DISCLAIMER].map(toTextRow),
     [
       ...(columns.length > 0 ? [columns.map((column) => column.header)] : []),
       ...rows.map((row) =>

@@ -1,6 +1,7 @@
+import { DISCLAIMER } from "@/config/disclaimer";
 import type { NumberFormat } from "@/config/settings-types";
+import { escapeMarkup } from "@/shared/format/escape-markup";
 
-import { escapeHtml } from "./escape-html";
 import { paginate } from "./paginate";
 import { getContentSize, type Paper } from "./paper";
 import type { Report } from "./report";
@@ -12,7 +13,6 @@ import {
   renderTotals,
 } from "./report-blocks";
 import { createStylesheet, getPreviewWidth, METRICS } from "./report-stylesheet";
-import { REPORT_DISCLAIMER } from "./report-text";
 import { layOutTable } from "./table-layout";
 
 export interface ReportHtmlOptions {
@@ -31,7 +31,7 @@ export interface ReportDocument {
 const EMPTY_TABLE = { columns: [], rows: [] };
 
 function renderFooter(pageNumber: number, pageCount: number): string {
-  return `<footer class="line"><p>${REPORT_DISCLAIMER}</p><p>Page ${pageNumber} of ${pageCount}</p></footer>`;
+  return `<footer class="line"><p>${DISCLAIMER}</p><p>Page ${pageNumber} of ${pageCount}</p></footer>`;
 }
 
 function renderDocument(title: string, paper: Paper, body: string): string {
@@ -40,7 +40,7 @@ function renderDocument(title: string, paper: Paper, body: string): string {
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=${getPreviewWidth(paper)}">
 <meta name="format-detection" content="telephone=no">
-<title>${escapeHtml(title)}</title><style>${createStylesheet(paper)}</style></head>
+<title>${escapeMarkup(title)}</title><style>${createStylesheet(paper)}</style></head>
 <body>${body}</body></html>`;
 }
 

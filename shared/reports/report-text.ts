@@ -6,9 +6,6 @@ import { formatTextParts } from "@/shared/format/format-number";
 
 import type { ReportText } from "./report";
 
-export const REPORT_DISCLAIMER =
-  "Results are informational only and are not professional advice. Verify them before you act.";
-
 function toTextParts(text: ReportText): readonly TextPart[] {
   return typeof text === "string" || "value" in text ? [text] : text;
 }

@@ -2,9 +2,9 @@ import { max, sum } from "d3-array";
 import dayjs from "dayjs";
 
 import type { NumberFormat } from "@/config/settings-types";
+import { escapeMarkup } from "@/shared/format/escape-markup";
 import { formatValue } from "@/shared/format/format-number";
 
-import { escapeHtml } from "./escape-html";
 import type { Block } from "./paginate";
 import type { ReportCell, ReportColumn, ReportColumnStyle, ReportTable } from "./report";
 import { CELL_PADDING_EM, METRICS } from "./report-stylesheet";
@@ -71,7 +71,7 @@ export function layOutTable(table: ReportTable, width: number, format: NumberFor
     let lineCount = 1;
     columns.forEach((column, index) => {
       const text = cellsByColumn[index][rowIndex];
-      html += `<td${cellClasses[index]}>${escapeHtml(text)}</td>`;
+      html += `<td${cellClasses[index]}>${escapeMarkup(text)}</td>`;
       if (column.style !== "text") return;
       const lineWidth = columnWidths[index] - 2 * CELL_PADDING_EM;
       lineCount = Math.max(lineCount, estimateLineCount(text, lineWidth));
@@ -86,7 +86,7 @@ export function layOutTable(table: ReportTable, width: number, format: NumberFor
     .map((columnWidth) => `<col style="width:${(columnWidth * fontSize).toFixed(1)}px">`)
     .join("");
   const headers = columns
-    .map((column, index) => `<th${cellClasses[index]}>${escapeHtml(column.header)}</th>`)
+    .map((column, index) => `<th${cellClasses[index]}>${escapeMarkup(column.header)}</th>`)
     .join("");
   return {
     rows,

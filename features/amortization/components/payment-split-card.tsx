@@ -6,11 +6,8 @@ import {
   PAYMENT_SPLIT_LEGEND,
   renderPaymentSplitChart,
 } from "@/features/amortization/services/payment-split-chart";
-import { Card } from "@/shared/components/card";
-import { Chart } from "@/shared/components/chart";
-import { Column, Row } from "@/shared/components/layout";
+import { ChartCard } from "@/shared/components/chart-card";
 import { useIsWideLayout } from "@/shared/components/screen";
-import { Text } from "@/shared/components/text";
 import { useColors } from "@/shared/theme/use-colors";
 import { useNumberFormat } from "@/stores/settings-store";
 
@@ -29,23 +26,12 @@ export function PaymentSplitCard({
   );
 
   return (
-    <Card padding="$md" paddingBottom="$sm" gap="$sm">
-      <Row flexWrap="wrap" justifyContent="space-between" columnGap="$sm">
-        <Text variant="label" role="heading">
-          {split.title}
-        </Text>
-        <Row gap="$sm" aria-hidden>
-          {PAYMENT_SPLIT_LEGEND.map(({ label, color }) => (
-            <Row key={label} gap="$xs">
-              <Column width={8} height={8} borderRadius="$full" backgroundColor={`$${color}`} />
-              <Text variant="caption" color="$textSecondary">
-                {label}
-              </Text>
-            </Row>
-          ))}
-        </Row>
-      </Row>
-      <Chart height={height} summary={split.summary} renderMarkup={renderMarkup} />
-    </Card>
+    <ChartCard
+      title={split.title}
+      legend={PAYMENT_SPLIT_LEGEND}
+      height={height}
+      summary={split.summary}
+      renderMarkup={renderMarkup}
+    />
   );
 }

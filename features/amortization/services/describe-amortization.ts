@@ -1,4 +1,5 @@
 import type { StyledNumber, TextPart } from "@/config/number-styles";
+import { describeCount } from "@/shared/format/describe-count";
 import { roundHalfAwayFromZero } from "@/shared/math/rounding";
 
 import type { Amortization, LoanInputs, Savings } from "./amortize-loan";
@@ -20,10 +21,6 @@ export const ROUNDING_DESCRIPTIONS: Readonly<Record<RoundingMode, string>> = {
 
 export function toAmount(value: number): StyledNumber {
   return { value, style: "amount" };
-}
-
-function describeCount(count: number, noun: string): TextPart[] {
-  return [{ value: count, style: "plain" }, count === 1 ? ` ${noun}` : ` ${noun}s`];
 }
 
 /** Returns the time that `periodCount` periods take, to the nearest month: "9 years 2 months". */

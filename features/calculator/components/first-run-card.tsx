@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
 import { SPACING } from "@/config/design-tokens";
+import { DISCLAIMER } from "@/config/disclaimer";
 import { IconButton } from "@/shared/components/button";
 import { Card } from "@/shared/components/card";
 import { Text } from "@/shared/components/text";
-import { REPORT_DISCLAIMER } from "@/shared/reports/report-text";
 import { updateSettings, useSetting } from "@/stores/settings-store";
 
 /** Compact, so that it fits above the display on the smallest phone and covers no key. */
@@ -19,7 +19,7 @@ export function FirstRunCard(): ReactElement | null {
         paddingVertical="$sm"
         maxFontSizeMultiplier={1.2}
       >
-        {REPORT_DISCLAIMER}
+        {DISCLAIMER}
       </Text>
       <IconButton
         icon="close"

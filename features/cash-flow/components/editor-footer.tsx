@@ -1,6 +1,6 @@
-import { getStringAsync } from "expo-clipboard";
 import { type ReactElement, useState } from "react";
 
+import { readClipboardText } from "@/core/device/clipboard";
 import { submitDraft } from "@/features/cash-flow/draft-store";
 import { addRow } from "@/features/cash-flow/row-actions";
 import { Button, ButtonRow } from "@/shared/components/button";
@@ -19,8 +19,7 @@ export function EditorFooter(): ReactElement {
   const [pastedText, setPastedText] = useState<string | null>(null);
 
   async function openPasteSheet(): Promise<void> {
-    // A refused clipboard permission reads as an empty clipboard.
-    setPastedText(await getStringAsync().catch(() => ""));
+    setPastedText(await readClipboardText());
   }
 
   return (

@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, useWindowDimensions } from "react-native";
 
 import { MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
 import { submitDraft } from "@/features/cash-flow/draft-store";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
-import { FieldError } from "@/shared/forms/field-error";
+import { FieldRow } from "@/shared/forms/field-row";
 import { NUMBER_EDITOR } from "@/shared/forms/number-editor";
 import { NumberInput } from "@/shared/forms/number-input";
-import { focusField } from "@/shared/forms/number-pad-store";
 import type { FieldBinding } from "@/shared/forms/use-pad-target";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
@@ -41,63 +40,45 @@ export function FlowLine({
   trailing,
   ...field
 }: FlowLineProps): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = useFontScale();
   const amountLength = NUMBER_EDITOR.format(field.value, useNumberFormat()).length;
   const amountWidth = Math.max(6, amountLength) * MIN_AMOUNT_FONT_SIZE * MONO_GLYPH_WIDTH;
 
   return (
-    <Pressable accessible={false} onPress={() => focusField(field.id)}>
-      <Column
-        paddingLeft="$lg"
-        paddingVertical="$xs"
-        borderColor="$outline"
-        borderWidth={1}
-        borderTopWidth={0}
-        backgroundColor={isActive ? "$primaryContainer" : "$surface"}
-      >
-        {isActive && (
-          <Column
-            position="absolute"
-            top={0}
-            bottom={0}
-            left={0}
-            width={3}
-            backgroundColor="$primary"
+    <FieldRow
+      fieldId={field.id}
+      isActive={isActive}
+      error={error}
+      borderColor="$outline"
+      borderWidth={1}
+      borderTopWidth={0}
+    >
+      <Row flexWrap="wrap">
+        <Column flexGrow={1} flexBasis={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
+          <Text variant="label" color="$primary">
+            {symbol}
+          </Text>
+          <Text variant="caption" color="$textSecondary">
+            {periods}
+          </Text>
+        </Column>
+        <Row
+          flexGrow={AMOUNT_FLEX_GROW}
+          flexShrink={1}
+          flexBasis={amountWidth * fontScale + TRAILING_WIDTH}
+        >
+          <NumberInput
+            {...field}
+            label={`${symbol} amount`}
+            hint={error ?? periods}
+            placeholder={isActive ? undefined : "Enter"}
+            action={SOLVE_ACTION}
           />
-        )}
-        <Row flexWrap="wrap">
-          <Column
-            flexGrow={1}
-            flexBasis={LABEL_WIDTH * fontScale}
-            paddingVertical="$xs"
-            aria-hidden
-          >
-            <Text variant="label" color="$primary">
-              {symbol}
-            </Text>
-            <Text variant="caption" color="$textSecondary">
-              {periods}
-            </Text>
-          </Column>
-          <Row
-            flexGrow={AMOUNT_FLEX_GROW}
-            flexShrink={1}
-            flexBasis={amountWidth * fontScale + TRAILING_WIDTH}
-          >
-            <NumberInput
-              {...field}
-              label={`${symbol} amount`}
-              hint={error ?? periods}
-              placeholder={isActive ? undefined : "Enter"}
-              action={SOLVE_ACTION}
-            />
-            <Row width={TRAILING_WIDTH} justifyContent="flex-end">
-              {trailing}
-            </Row>
+          <Row width={TRAILING_WIDTH} justifyContent="flex-end">
+            {trailing}
           </Row>
         </Row>
-        {error !== undefined && <FieldError message={error} />}
-      </Column>
-    </Pressable>
+      </Row>
+    </FieldRow>
   );
 }

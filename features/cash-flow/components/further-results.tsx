@@ -12,11 +12,9 @@ import {
   NPV_CHART_TITLE,
   renderNpvChart,
 } from "@/features/cash-flow/services/render-npv-chart";
-import { Card, ListCard } from "@/shared/components/card";
-import { Chart } from "@/shared/components/chart";
+import { ListCard } from "@/shared/components/card";
+import { ChartCard } from "@/shared/components/chart-card";
 import { FigureRow } from "@/shared/components/figure-row";
-import { Row } from "@/shared/components/layout";
-import { Text } from "@/shared/components/text";
 import { formatTextParts } from "@/shared/format/format-number";
 import { useColors } from "@/shared/theme/use-colors";
 import { useNumberFormat } from "@/stores/settings-store";
@@ -61,25 +59,12 @@ function NpvChartCard({ solution }: SolutionProps): ReactElement {
   );
 
   return (
-    <Card paddingHorizontal="$lg" paddingVertical="$md" gap="$sm">
-      <Row flexWrap="wrap" columnGap="$md">
-        <Text variant="label" role="heading" flexGrow={1}>
-          {NPV_CHART_TITLE}
-        </Text>
-        {getNpvChartLegend(profile).map(({ label, color }) => (
-          <Row key={label} gap="$xs" aria-hidden>
-            <Row width={8} height={8} borderRadius="$full" backgroundColor={`$${color}`} />
-            <Text variant="caption" color="$textSecondary">
-              {label}
-            </Text>
-          </Row>
-        ))}
-      </Row>
-      <Chart
-        height={CHART_HEIGHT}
-        summary={formatTextParts(describeChart(solution), numberFormat)}
-        renderMarkup={renderMarkup}
-      />
-    </Card>
+    <ChartCard
+      title={NPV_CHART_TITLE}
+      legend={getNpvChartLegend(profile)}
+      height={CHART_HEIGHT}
+      summary={formatTextParts(describeChart(solution), numberFormat)}
+      renderMarkup={renderMarkup}
+    />
   );
 }

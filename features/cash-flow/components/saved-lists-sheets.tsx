@@ -11,10 +11,10 @@ import {
   type SavedList,
   useSavedLists,
 } from "@/features/cash-flow/saved-lists-store";
-import { toPeriodCountParts } from "@/features/cash-flow/services/describe-cash-flows";
 import { ConfirmationSheet } from "@/shared/components/confirmation-sheet";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SavedItemsSheet } from "@/shared/components/saved-items-sheet";
+import { describeCount } from "@/shared/format/describe-count";
 import { formatTextParts } from "@/shared/format/format-number";
 import { formatInputNumber } from "@/shared/forms/field-value";
 import { NameSheet } from "@/shared/forms/name-sheet";
@@ -31,7 +31,7 @@ interface SavedListsSheetsProps {
 }
 
 function describeList({ initialFlow, periodCount }: SavedList, format: NumberFormat): string {
-  const periods = formatTextParts(toPeriodCountParts(periodCount), format);
+  const periods = formatTextParts(describeCount(periodCount, "period"), format);
   return `CF0 ${formatInputNumber(initialFlow, format)} · ${periods}`;
 }
 

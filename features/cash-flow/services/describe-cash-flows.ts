@@ -2,6 +2,7 @@ import type { NumberStyle, TextPart } from "@/config/number-styles";
 import type { NumberFormat } from "@/config/settings-types";
 import type { FigureContent } from "@/shared/components/figure";
 import type { ResultContent } from "@/shared/components/result-card";
+import { describeCount } from "@/shared/format/describe-count";
 import { formatTextParts, NO_VALUE } from "@/shared/format/format-number";
 import { getInputStyle } from "@/shared/forms/field-value";
 
@@ -148,11 +149,6 @@ export function describeChart({ analysis }: CashFlowSolution): TextPart[] {
   ];
 }
 
-/** Returns "1 period" or "1,200 periods". */
-export function toPeriodCountParts(periodCount: number): TextPart[] {
-  return [{ value: periodCount, style: "plain" }, periodCount === 1 ? " period" : " periods"];
-}
-
 /** Returns the history summary, such as "IRR 23.38% · NPV 243.43 at 10% · 3 periods". */
 export function summarizeSolution({ inputs, analysis }: CashFlowSolution): TextPart[] {
   const { irrPercents, npv } = analysis;
@@ -168,5 +164,5 @@ export function summarizeSolution({ inputs, analysis }: CashFlowSolution): TextP
           ...toInputRateParts(inputs.discountRatePercent),
         ]
       : [];
-  return [...irrParts, ...npvParts, " · ", ...toPeriodCountParts(countPeriods(inputs))];
+  return [...irrParts, ...npvParts, " · ", ...describeCount(countPeriods(inputs), "period")];
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { ScrollView } from "react-native";
 
 import { SPACING, TEXT_STYLES } from "@/config/design-tokens";
 import type { Formula } from "@/features/help/content/formula";
@@ -8,15 +8,15 @@ import { speakMath } from "@/features/help/services/speak-math";
 import { Card } from "@/shared/components/card";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 
 import { MathView } from "./math-view";
 
 const FORMULA_FONT_SIZE = 17;
 const SYMBOL_COLUMN_WIDTH = 44;
-const MAX_FONT_SCALE = 2;
 
 export function FormulaCard({ formula }: { readonly formula: Formula }): ReactElement {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const formulaStyle = { fontSize: FORMULA_FONT_SIZE * fontScale, color: "text" } as const;
   const symbolStyle = {
     fontSize: TEXT_STYLES.label.fontSize * fontScale,

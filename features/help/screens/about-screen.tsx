@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Image } from "react-native";
 
 import { RADII } from "@/config/design-tokens";
+import { DISCLAIMER } from "@/config/disclaimer";
 import { TopicRow } from "@/features/help/components/topic-row";
 import { Card, ListCard, Section } from "@/shared/components/card";
 import { Column, Row } from "@/shared/components/layout";
@@ -11,7 +12,6 @@ import { Screen } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
 import { Text } from "@/shared/components/text";
 import { openScreen } from "@/shared/navigation/open-screen";
-import { REPORT_DISCLAIMER } from "@/shared/reports/report-text";
 
 const ICON_STYLE = { width: 72, height: 72, borderRadius: RADII.result } as const;
 
@@ -61,7 +61,7 @@ export function AboutScreen(): ReactElement {
           </Row>
         </Card>
         <ListCard>
-          <TopicRow icon="scale-balance" title="Disclaimer" text={REPORT_DISCLAIMER} />
+          <TopicRow icon="scale-balance" title="Disclaimer" text={DISCLAIMER} />
           <TopicRow
             icon="lock-outline"
             title="Privacy"

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { showUndoToast } from "@/core/feedback/toast";
 import { useDraft } from "@/features/scales/hooks/use-draft";
@@ -16,6 +15,7 @@ import { Column, Row } from "@/shared/components/layout";
 import { ListRow } from "@/shared/components/list-row";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 
 const COLUMN_COUNTS = { Metric: 5, Architectural: 3, Engineering: 4 } as const;
 const TILE_INSET = 3;
@@ -29,7 +29,7 @@ interface ScalePickerProps {
 /** The content of the picker sheet: the built-in groups as grids, then the custom scales. */
 export function ScalePicker({ onSelect, onCreate, onEdit }: ScalePickerProps): ReactElement {
   const customScales = customScalesStore.useStore((state) => state.value);
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
+  const fontScale = Math.max(useFontScale(), 1);
   return (
     <>
       {BUILT_IN_GROUPS.map((group) => (

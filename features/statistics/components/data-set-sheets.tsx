@@ -14,12 +14,13 @@ import {
   type SavedSet,
   useSavedSets,
 } from "@/features/statistics/saved-sets-store";
-import { describeCount, KIND_LABELS } from "@/features/statistics/services/describe-analysis";
+import { KIND_LABELS } from "@/features/statistics/services/describe-analysis";
 import { useWorkingSet } from "@/features/statistics/working-set-store";
 import { Button, ButtonRow } from "@/shared/components/button";
 import { ConfirmationSheet } from "@/shared/components/confirmation-sheet";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SavedItemsSheet } from "@/shared/components/saved-items-sheet";
+import { describeCount } from "@/shared/format/describe-count";
 import { formatTextParts } from "@/shared/format/format-number";
 import { NameSheet } from "@/shared/forms/name-sheet";
 import { useNumberFormat } from "@/stores/settings-store";

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 
-import { MIN_TOUCH_SIZE, MONO_GLYPH_WIDTH } from "@/config/design-tokens";
+import { MIN_FIGURE_FONT_SIZE, MIN_TOUCH_SIZE, MONO_GLYPH_WIDTH } from "@/config/design-tokens";
 import { MAX_DATA_POINTS } from "@/config/limits";
 import type { NumberFormat } from "@/config/settings-types";
 import { deleteRow } from "@/features/statistics/data-set-actions";
@@ -21,7 +21,7 @@ import { useNumberFormat } from "@/stores/settings-store";
 import { COLUMN_FLEX, ROW_NUMBER_WIDTH, RowNumber } from "./table-columns";
 
 /** The width of a character at the smallest size of a `NumberInput`. */
-const MIN_CHARACTER_WIDTH = 11 * MONO_GLYPH_WIDTH;
+const MIN_CHARACTER_WIDTH = MIN_FIGURE_FONT_SIZE * MONO_GLYPH_WIDTH;
 /** A cell's padding and border, and room for the caret. */
 const CELL_INSETS = 20;
 

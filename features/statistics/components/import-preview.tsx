@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 
 import { SPACING } from "@/config/design-tokens";
 import { countRows, getColumnKeys } from "@/features/statistics/services/data-set";
-import { COLUMN_LABELS, describeCount } from "@/features/statistics/services/describe-analysis";
+import { COLUMN_LABELS } from "@/features/statistics/services/describe-analysis";
 import { type PointTable, toDataSet } from "@/features/statistics/services/parse-point-table";
 import { Card, Section } from "@/shared/components/card";
 import { Figure } from "@/shared/components/figure";
 import { Column, Row } from "@/shared/components/layout";
 import { Notice } from "@/shared/components/notice";
 import { Text } from "@/shared/components/text";
+import { describeCount } from "@/shared/format/describe-count";
 import { formatTextParts, formatValue } from "@/shared/format/format-number";
 import { useNumberFormat } from "@/stores/settings-store";
 

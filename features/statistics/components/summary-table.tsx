@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import type { Analysis } from "@/features/statistics/services/analyze-data-set";
 import {
@@ -13,6 +12,7 @@ import { Figure, type FigureContent } from "@/shared/components/figure";
 import { FigureRow } from "@/shared/components/figure-row";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { toFigure } from "./to-figure";
@@ -94,7 +94,7 @@ function PairedTable({ labels, figures }: PairedTableProps): ReactElement {
 
 export function SummaryTable({ analysis }: { readonly analysis: Analysis }): ReactElement {
   const numberFormat = useNumberFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const toFigures = (statistics: readonly Statistic[]): FigureContent[] =>
     statistics.map((statistic) => toFigure(statistic, numberFormat));
 

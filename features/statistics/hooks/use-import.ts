@@ -1,7 +1,7 @@
-import { getStringAsync } from "expo-clipboard";
 import { useMemo, useState } from "react";
 
 import { MAX_IMPORT_BYTES, MAX_SAVED_NAME_LENGTH } from "@/config/limits";
+import { readClipboardText } from "@/core/device/clipboard";
 import { useDevice } from "@/core/device/device";
 import { showErrorToast } from "@/core/feedback/toast";
 import { replaceWorkingSet } from "@/features/statistics/data-set-actions";
@@ -69,7 +69,7 @@ export function useImport(): ImportState {
   }
 
   async function pasteText(): Promise<void> {
-    const text = await getStringAsync().catch(() => "");
+    const text = await readClipboardText();
     if (text === "") showErrorToast("There is nothing to paste. Copy some cells first.");
     else setSource({ text });
   }

@@ -1,8 +1,9 @@
 import type { TextPart } from "@/config/number-styles";
 import type { ChartOptions } from "@/shared/charts/chart-options";
+import { describeCount } from "@/shared/format/describe-count";
 
 import type { Analysis, TwoVariableAnalysis } from "./analyze-data-set";
-import { describeCount, describeEquation, describeSampleSize } from "./describe-analysis";
+import { describeEquation, describeSampleSize } from "./describe-analysis";
 import { calculateBins, createHistogram } from "./histogram";
 import { type Coordinates, createScatterPlot } from "./scatter-plot";
 

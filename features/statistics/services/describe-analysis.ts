@@ -1,4 +1,5 @@
 import type { NumberStyle, TextPart } from "@/config/number-styles";
+import { describeCount } from "@/shared/format/describe-count";
 import { MINUS_SIGN, NO_VALUE } from "@/shared/format/format-number";
 
 import type { Analysis, TwoVariableAnalysis } from "./analyze-data-set";
@@ -101,10 +102,6 @@ export function describeEquation({ slope, intercept }: LinearRegression): TextPa
 }
 
 /** "1 point", "5,000 points" */
-export function describeCount(count: number, noun: string): TextPart[] {
-  return [{ value: count, style: "plain" }, ` ${noun}${count === 1 ? "" : "s"}`];
-}
-
 export function describeSampleSize({ kind, x }: Analysis): TextPart[] {
   return describeCount(x.sampleSize, kind === "one" ? "value" : "point");
 }

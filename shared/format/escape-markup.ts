@@ -1,5 +1,6 @@
 const MARKUP_CHARACTERS = /[&<>"']/g;
 
-export function escapeHtml(text: string): string {
+/** Escapes `text` for HTML or SVG, as content or as an attribute value. */
+export function escapeMarkup(text: string): string {
   return text.replace(MARKUP_CHARACTERS, (character) => `&#${character.charCodeAt(0)};`);
 }
