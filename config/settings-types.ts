@@ -1,5 +1,4 @@
 export const DECIMALS_OPTIONS = [0, 2, 4, 6] as const;
-export type Decimals = (typeof DECIMALS_OPTIONS)[number];
 
 export const SEPARATORS = ["period", "comma"] as const;
 export type Separator = (typeof SEPARATORS)[number];

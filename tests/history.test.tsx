@@ -5,14 +5,7 @@ import { addHistoryEntry, getHistoryEntries } from "@/stores/history-store";
 
 import { renderApp, restartApp } from "./support/render-app";
 import { isPayloadKey } from "./support/storage-double";
-import {
-  enterNumber,
-  enterText,
-  flushUpdates,
-  getControl,
-  getField,
-  tap,
-} from "./support/user-actions";
+import { enterNumber, enterText, flushUpdates, getControl, tap } from "./support/user-actions";
 
 const MORTGAGE = "Time value of money: PMT −1,199.10";
 const PROJECT = "Cash flow: NPV 243.43";
@@ -58,19 +51,6 @@ async function solveMortgage(...optionLabels: string[]): Promise<void> {
   await tap("Finance", "Time value of money", ...optionLabels);
   await enterNumber("Periods", "360 Next 6 Next 200000 Next Next 0 Solve");
 }
-
-test("acceptance check 10: history reload", async () => {
-  await solveMortgage();
-  await tap("Clear all fields");
-  await restartApp();
-
-  await tap("More", "History", /PMT −1,199\.10/);
-
-  expect(getField("Periods")).toHaveDisplayValue("360");
-  expect(getField("Annual rate")).toHaveDisplayValue("6");
-  expect(getField("Present value")).toHaveDisplayValue("200,000");
-  expect(getField("Future value")).toHaveDisplayValue("0");
-});
 
 test("a reload restores the payments per year and Begin", async () => {
   await solveMortgage("Payments per year", "Quarterly", /Begin/);

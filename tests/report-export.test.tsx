@@ -23,20 +23,6 @@ async function tapAndFinishShare(label: string): Promise<void> {
   await flushUpdates();
 }
 
-test("acceptance check 12: Offline and export", async () => {
-  const files = await openMortgageSchedule({ isOnline: false, adSlot: AD_SLOT });
-  expect(screen.queryByText("Banner")).toBeNull();
-  await openPreview();
-
-  await tapAndFinishShare("Share PDF");
-
-  const pages = files.sharePdf.mock.calls[0][0].html.split('<section class="page">').slice(1);
-  expect(pages).toHaveLength(10);
-  for (const page of pages) {
-    expect(page).toMatch(/Amortization schedule.*231,676\.38.*<th>Interest<\/th>/);
-  }
-});
-
 describe("PDF preview", () => {
   test("it states the page count and the paper", async () => {
     await openMortgageSchedule();

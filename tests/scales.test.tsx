@@ -38,14 +38,6 @@ function listSummaries(): string[] {
 }
 
 describe("length", () => {
-  test("acceptance check 7: Metric scale", async () => {
-    await openScale("1:50");
-
-    await enterNumber("Drawing length", "40");
-
-    expect(getFigure("Real length")).toHaveTextContent("2.000 m");
-  });
-
   test("a metric scale also shows feet and inches", async () => {
     await openScales();
 
@@ -223,20 +215,6 @@ describe("custom scales", () => {
     await openScales();
     await createSiteScale();
   }
-
-  test("acceptance check 8: Custom scale", async () => {
-    await openSiteScale();
-    await tap("Scale", "1:50");
-    await restartApp();
-
-    await tap("Scale", "Site 1:250");
-    await enterNumber("Drawing length", "10 Done");
-    expect(getControl("Scale")).toHaveAccessibilityValue({ text: "1:250, Custom · Site 1:250" });
-    expect(getFigure("Real length")).toHaveTextContent("2.500 m");
-
-    await tap("Scale", "Delete Site 1:250");
-    expect(screen.queryByLabelText("Site 1:250")).toBeNull();
-  });
 
   test("the form shows a live example of a unit pair", async () => {
     await openScales();

@@ -69,8 +69,14 @@ console.warn = (...parts) => {
   if (!String(parts[0]).includes("scrollable node handle")) printWarning(...parts);
 };
 
-// These components end a transition from a timer, which can fire between two steps of a test.
-const TIMER_DRIVEN_COMPONENTS = ["Sheet", "BottomTabView", "ToastHost"];
+// These components update from a timer, which can fire between two steps of a test.
+const TIMER_DRIVEN_COMPONENTS = [
+  "Sheet",
+  "BottomTabView",
+  "ToastHost",
+  "VirtualizedList",
+  "ForwardRef(FlashList)",
+];
 const printError = console.error;
 console.error = (...parts) => {
   const isExpected =
