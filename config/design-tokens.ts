@@ -98,6 +98,7 @@ export const TEXT_STYLES = {
   },
   keypadFigure: { fontFamily: FONT_FAMILIES.monoMedium, fontSize: 52, lineHeight: 64 },
   mainFigure: { fontFamily: FONT_FAMILIES.monoMedium, fontSize: 32, lineHeight: 40 },
+  secondaryFigure: { fontFamily: FONT_FAMILIES.mono, fontSize: 24, lineHeight: 30 },
   fieldFigure: { fontFamily: FONT_FAMILIES.monoMedium, fontSize: 17, lineHeight: 22 },
   smallFigure: { fontFamily: FONT_FAMILIES.monoMedium, fontSize: 15, lineHeight: 20 },
   tableFigure: { fontFamily: FONT_FAMILIES.mono, fontSize: 12, lineHeight: 16 },

@@ -13,7 +13,7 @@ export type RouteParams = {
   Percent: ToolParams;
   RateConversion: ToolParams;
   Statistics: ToolParams;
-  StatisticsImport: undefined;
+  StatisticsImport: { readonly text: string } | undefined;
   StatisticsResults: undefined;
   StatisticsPlot: undefined;
   Scales: ToolParams;

@@ -1,11 +1,12 @@
 import type { Locator, Page } from "playwright-core";
 
-import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "@/config/design-tokens";
+import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
 import { toSpokenKeyLabels } from "@/dev/key-labels";
 import type { Settings } from "@/stores/settings-store";
 
 /** Long enough for a sheet or the tab indicator to finish moving. */
 const SETTLE_MS = 400;
+const MAX_SCHEME_ATTEMPTS = 10;
 
 export interface Scenario {
   readonly name: string;
@@ -77,19 +78,25 @@ export class AppDriver {
     await this.page.mouse.wheel(0, distance);
   }
 
-  private async waitForBackground({ background }: ThemeColors): Promise<void> {
+  /** Chromium drops the change event when a render reads the scheme first, so this retries. */
+  private async applyColorScheme(colorScheme: "light" | "dark"): Promise<void> {
+    const { background } = colorScheme === "dark" ? DARK_COLORS : LIGHT_COLORS;
     const channels = [1, 3, 5].map((index) => parseInt(background.slice(index, index + 2), 16));
-    await this.page
-      .locator(`[data-testid=app-root][style*="rgb(${channels.join(", ")})"]`)
-      .waitFor();
+    const root = this.page.locator(`[data-testid=app-root][style*="rgb(${channels.join(", ")})"]`);
+    for (let attempt = 0; attempt < MAX_SCHEME_ATTEMPTS; attempt++) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(SETTLE_MS);
+      if ((await root.count()) > 0) return;
+      await this.page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+      await this.page.waitForTimeout(SETTLE_MS);
+    }
+    throw new Error(`The app did not apply colorScheme "${colorScheme}"`);
   }
 
   /** Writes the current state in both themes. */
   async capture(stateName: string): Promise<void> {
     for (const colorScheme of ["light", "dark"] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.waitForBackground(colorScheme === "dark" ? DARK_COLORS : LIGHT_COLORS);
-      await this.page.waitForTimeout(SETTLE_MS);
+      await this.applyColorScheme(colorScheme);
       await this.page.screenshot({ path: `${this.pathPrefix}-${stateName}-${colorScheme}.png` });
     }
   }

@@ -102,7 +102,7 @@ async function runScenario(
     console.log(title);
   } catch (error) {
     reportFailure(error);
-    await app.capture("FAILED");
+    await app.capture("FAILED").catch(reportFailure);
   }
   await context.close();
 }

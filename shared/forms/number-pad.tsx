@@ -26,6 +26,8 @@ import { STANDARD_KEYS } from "./standard-keys";
 import { PAD_COMMANDS } from "./use-pad-target";
 
 const SHORT_WINDOW_HEIGHT = 720;
+/** Fits "Clear" on a pad with seven columns. */
+const MIN_COMMAND_KEY_WIDTH = 66;
 
 type RegisterAction = "store" | "recall";
 
@@ -125,7 +127,7 @@ function PadKeys({ keyRows }: Pick<FieldEditor, "keyRows">): ReactElement {
     <Column testID="number-pad">
       {keyRows.map((keys, rowIndex) => (
         <Row key={rowIndex} height={rowHeight} alignItems="stretch">
-          {[...keys, commandKeys[rowIndex]].map((key) => (
+          {keys.map((key) => (
             <Key
               key={key.id}
               {...key}
@@ -133,6 +135,9 @@ function PadKeys({ keyRows }: Pick<FieldEditor, "keyRows">): ReactElement {
               onPress={pressKey}
             />
           ))}
+          <Row flex={1} minWidth={MIN_COMMAND_KEY_WIDTH} alignItems="stretch">
+            <Key {...commandKeys[rowIndex]} onPress={pressKey} />
+          </Row>
         </Row>
       ))}
     </Column>

@@ -27,6 +27,8 @@ export interface FieldBinding {
   readonly action?: { readonly label: string; readonly onPress: () => void };
   /** Called once when the field stops being active, after the last `onChange`. */
   readonly onEndEntry?: () => void;
+  /** Receives pasted text that has several cells. Without it, such text is refused. */
+  readonly onPasteTable?: (text: string) => void;
 }
 
 interface PadConnection {
@@ -85,6 +87,7 @@ function createPadTarget(
       else storeInRegister(registerIndex, evaluation.value);
     },
     pasteText: (text) => {
+      if (field.onPasteTable && /[\t\r\n]/.test(text.trim())) return field.onPasteTable(text);
       const pastedValue = readPastedText(editor, getRetainedValue(), text);
       if (pastedValue !== null) setValue(pastedValue);
     },

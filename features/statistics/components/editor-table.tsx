@@ -20,6 +20,7 @@ import { Icon, IconTile } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { UnmountWhenCollapsed } from "@/shared/components/unmount-when-collapsed";
 import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { formatTextParts } from "@/shared/format/format-number";
 import { FieldViewport } from "@/shared/forms/field-viewport";
@@ -29,7 +30,6 @@ import { useNumberFormat } from "@/stores/settings-store";
 
 import { EditorRow } from "./editor-row";
 import { TableHeader } from "./table-columns";
-import { UnmountWhenCollapsed } from "./unmount-when-collapsed";
 
 type FocusCell = (rowIndex: number, column: ColumnKey) => void;
 

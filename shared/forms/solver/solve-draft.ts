@@ -82,7 +82,10 @@ export function solveDraft<Name extends string, Options, ToolAnswer extends Answ
     const error =
       field.name === unknown ? undefined : getFieldError(field, draft.fields[field.name]);
     if (error !== undefined)
-      return createFailure(`Check ${field.symbol ?? field.label}`, `${error}.`);
+      return createFailure(
+        `Check ${field.symbol ?? `the ${field.label.toLowerCase()}`}`,
+        `${error}.`,
+      );
   }
 
   const values = mapFields(
