@@ -5,6 +5,8 @@ import { AccessibilityInfo, Dimensions } from "react-native";
 import { getHistoryEntries } from "@/stores/history-store";
 
 import { renderApp, restartApp } from "./support/render-app";
+import { getDocumentKey } from "./support/storage-double";
+import { writeStorageFixture } from "./support/storage-fixtures";
 import { getControl, getFigure, pressKeys, tap } from "./support/user-actions";
 
 test("every function key is wired to its function", async () => {
@@ -41,6 +43,62 @@ test("a digit renders no key again", async () => {
   await pressKeys("7 + 1 =");
 
   expect(getControl("7").props).toBe(propsBefore);
+});
+
+describe("after a restart", () => {
+  test("an unfinished calculation continues", async () => {
+    await renderApp();
+    await pressKeys("100 ÷ 3 × 1.5");
+
+    await restartApp();
+    await pressKeys("3 =");
+
+    expect(getFigure("Result")).toHaveTextContent("51.00");
+  });
+
+  test("a result keeps its full precision", async () => {
+    await renderApp();
+    await pressKeys("100 ÷ 3 =");
+
+    await restartApp();
+    await pressKeys("× 3 =");
+
+    expect(getFigure("Result")).toHaveTextContent("100.00");
+  });
+
+  test("= does not save the same result again", async () => {
+    await renderApp();
+    await pressKeys("2 + 3 =");
+
+    await restartApp();
+    await pressKeys("=");
+
+    expect(getHistoryEntries()).toHaveLength(1);
+  });
+
+  test("a calculation stored in format version 1 is shown", async () => {
+    await renderApp({ prepareStorage: () => writeStorageFixture("calculator-draft", 1) });
+
+    expect(screen.getByText("√9 × −12.50")).toBeOnTheScreen();
+  });
+});
+
+test("a key press does not write to storage", async () => {
+  const { storage } = await renderApp();
+
+  await pressKeys("7");
+
+  expect(storage.writtenKeys).not.toContain(getDocumentKey("calculator-draft"));
+});
+
+test("the scientific keys work on a short screen", async () => {
+  await renderApp();
+  const window = { width: 360, height: 640, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+
+  await pressKeys("9 √x yˣ 4 =");
+
+  expect(getFigure("Result")).toHaveTextContent("81.00");
 });
 
 describe("History", () => {
@@ -83,6 +141,15 @@ describe("memory", () => {
 
     expect(getControl("3")).toHaveTextContent("M342.00");
     expect(getControl("4")).toHaveTextContent("M4Empty");
+  });
+
+  test("leaving the screen cancels STO", async () => {
+    await renderApp();
+
+    await pressKeys("12 STO");
+    await tap("More", "Calculator", "3");
+
+    expect(getFigure("Result")).toHaveTextContent("123");
   });
 
   test("Cancel ends the prompt and keeps the entry", async () => {

@@ -1,7 +1,8 @@
-import { createStore, type StoreApi } from "zustand";
+import { create } from "zustand";
 
 import { MEMORY_REGISTER_COUNT } from "@/config/limits";
 import { readClipboardText } from "@/core/device/clipboard";
+import { createPersistedValue } from "@/core/storage/persisted-value";
 import { parseLocalizedNumber } from "@/shared/format/parse-localized-number";
 import { recordCalculation } from "@/shared/history/record-calculation";
 import { getMemoryValue, setMemoryValue } from "@/stores/memory-store";
@@ -10,23 +11,42 @@ import { getSettings, updateSettings } from "@/stores/settings-store";
 import { buildSummaryParts } from "./services/build-summary-parts";
 import {
   createResultState,
-  INITIAL_STATE,
+  EMPTY_CALCULATION,
+  IDLE_STATUS,
+  type Calculation,
   type CalculatorInputs,
   type CalculatorState,
+  type KeypadStatus,
 } from "./services/calculator-state";
 import {
   reduceCalculator,
   type CalculatorEffect,
   type CalculatorKey,
 } from "./services/reduce-calculator";
+import { calculationSchema } from "./validators";
 
-/** The actions keep their identity, so a key press renders only what subscribes to `store`. */
-export interface Calculator {
-  readonly store: StoreApi<CalculatorState>;
-  readonly enterInput: (input: CalculatorKey | number) => void;
-  readonly pasteClipboard: () => Promise<void>;
-  readonly cancelMemoryKey: () => void;
-  readonly loadInputs: (inputs: CalculatorInputs) => void;
+/** The calculation is written once typing pauses, so that no key press waits for storage. */
+const SAVE_DELAY_MS = 1000;
+
+const draft = createPersistedValue<Calculation>({
+  name: "calculator-draft",
+  label: "Calculator",
+  version: 1,
+  schema: calculationSchema,
+  getDefault: () => EMPTY_CALCULATION,
+});
+
+export const calculatorCollection = draft.collection;
+export const useKeypadStatus = create<KeypadStatus>(() => IDLE_STATUS);
+
+export function useCalculation(): Calculation {
+  return draft.useStore(({ value }) => value);
+}
+
+function setCalculatorState({ pendingMemoryKey, notice, ...value }: CalculatorState): void {
+  useKeypadStatus.setState({ pendingMemoryKey, notice });
+  draft.useStore.setState({ value });
+  draft.collection.queueSave(SAVE_DELAY_MS);
 }
 
 function applyEffect(effect: CalculatorEffect): void {
@@ -37,35 +57,31 @@ function applyEffect(effect: CalculatorEffect): void {
   recordCalculation({ tool: "keypad", inputs, result: value, summaryParts });
 }
 
-export function createCalculator(): Calculator {
-  const store = createStore<CalculatorState>(() => INITIAL_STATE);
+/** A number as `input` is a pasted value. */
+export function enterInput(input: CalculatorKey | number): void {
+  const previousState = { ...draft.getValue(), ...useKeypadStatus.getState() };
+  const { state, effect } = reduceCalculator(previousState, input, {
+    evalMode: getSettings().evalMode,
+    memoryValues: Array.from({ length: MEMORY_REGISTER_COUNT }, (_, index) =>
+      getMemoryValue(index),
+    ),
+  });
+  setCalculatorState(state);
+  if (effect !== undefined) applyEffect(effect);
+}
 
-  function enterInput(input: CalculatorKey | number): void {
-    const { state, effect } = reduceCalculator(store.getState(), input, {
-      evalMode: getSettings().evalMode,
-      memoryValues: Array.from({ length: MEMORY_REGISTER_COUNT }, (_, index) =>
-        getMemoryValue(index),
-      ),
-    });
-    store.setState(state);
-    if (effect !== undefined) applyEffect(effect);
-  }
+export async function pasteClipboard(): Promise<void> {
+  const value = parseLocalizedNumber(await readClipboardText(), getSettings().separator);
+  if (value !== null) enterInput(value);
+  else useKeypadStatus.setState({ ...IDLE_STATUS, notice: "The clipboard holds no number" });
+}
 
-  async function pasteClipboard(): Promise<void> {
-    const text = await readClipboardText();
-    const value = parseLocalizedNumber(text, getSettings().separator);
-    if (value !== null) enterInput(value);
-    else store.setState({ pendingMemoryKey: null, notice: "The clipboard holds no number" });
-  }
+/** Cancels a pending memory key and removes the notice. */
+export function resetKeypadStatus(): void {
+  useKeypadStatus.setState(IDLE_STATUS);
+}
 
-  function cancelMemoryKey(): void {
-    store.setState({ pendingMemoryKey: null });
-  }
-
-  function loadInputs(inputs: CalculatorInputs): void {
-    updateSettings({ evalMode: inputs.evalMode });
-    store.setState(createResultState(inputs, { isRecorded: false }));
-  }
-
-  return { store, enterInput, pasteClipboard, cancelMemoryKey, loadInputs };
+export function loadInputs(inputs: CalculatorInputs): void {
+  updateSettings({ evalMode: inputs.evalMode });
+  setCalculatorState(createResultState(inputs, { isRecorded: false }));
 }

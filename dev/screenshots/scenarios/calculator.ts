@@ -6,8 +6,10 @@ export const scenarios: Scenario[] = [
     settings: { firstRunDone: false },
     async run(app) {
       await app.capture("1-first-run");
+      await app.pressKeys("42 STO 3 STO 7 STO 8 1199.1 ± STO 1 × 12");
+      await app.capture("1-first-run-typing");
       await app.tap("Dismiss disclaimer");
-      await app.pressKeys("42 STO 3 1199.1 ± STO 1 C (");
+      await app.pressKeys("C (");
       await app.capture("2-chain-mode");
       await app.tap(/^Chain mode/);
       await app.pressKeys("( 1250 + 380 ) × 12 =");

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
+import { MIN_TOUCH_SIZE, SPACING } from "@/config/design-tokens";
 import { buildDisplay } from "@/features/calculator/services/build-display";
-import type { Calculator } from "@/features/calculator/store";
+import { useCalculation, useKeypadStatus } from "@/features/calculator/store";
 import { Figure } from "@/shared/components/figure";
 import { Column } from "@/shared/components/layout";
 import { useAnnouncement } from "@/shared/components/use-announcement";
@@ -12,45 +12,38 @@ import { ExpressionLine } from "./expression-line";
 import { FirstRunCard } from "./first-run-card";
 import { MEMORY_PROMPTS, MemoryPrompt, StatusMessage } from "./status-message";
 
-/** Holds a message or the first-run card. It shrinks before the keys go below their minimum. */
-const MESSAGE_AREA_HEIGHT = 52;
-
-export function CalculatorDisplay({
-  calculator,
-}: {
-  readonly calculator: Calculator;
-}): ReactElement {
-  const state = useStore(calculator.store);
-  const display = buildDisplay(state, useSetting("evalMode"), useNumberFormat());
+export function CalculatorDisplay(): ReactElement {
+  const calculation = useCalculation();
+  const { pendingMemoryKey, notice } = useKeypadStatus();
+  const display = buildDisplay(calculation, useSetting("evalMode"), useNumberFormat());
   const { expression, figure, value, errorCause } = display;
-  const message = state.notice ?? errorCause;
-  const prompt = state.pendingMemoryKey && MEMORY_PROMPTS[state.pendingMemoryKey];
-  useAnnouncement(prompt ?? message ?? (state.entry === null ? figure : null));
+  const message = pendingMemoryKey ? MEMORY_PROMPTS[pendingMemoryKey] : (notice ?? errorCause);
+  useAnnouncement(message ?? (calculation.entry === null ? figure : null));
 
   return (
     <>
+      {/* Its content never sets its height, so that no message moves the keys. */}
       <Column
         flexGrow={1}
         flexShrink={1}
-        flexBasis={MESSAGE_AREA_HEIGHT}
-        minHeight={0}
+        flexBasis={MIN_TOUCH_SIZE + SPACING.lg}
+        minHeight={MIN_TOUCH_SIZE}
         marginHorizontal="$lg"
       >
-        <FirstRunCard />
-        {/* Out of the flow, so that a message never moves the keys. */}
-        <Column position="absolute" right={0} bottom={0} maxWidth="100%">
-          {state.pendingMemoryKey !== null ? (
-            <MemoryPrompt
-              memoryKey={state.pendingMemoryKey}
-              onCancel={calculator.cancelMemoryKey}
-            />
-          ) : (
-            message !== null && <StatusMessage message={message} isError={message === errorCause} />
-          )}
-        </Column>
+        {message === null ? (
+          <FirstRunCard />
+        ) : (
+          <Column position="absolute" right={0} bottom={0} maxWidth="100%">
+            {pendingMemoryKey !== null ? (
+              <MemoryPrompt memoryKey={pendingMemoryKey} />
+            ) : (
+              <StatusMessage message={message} isError={message === errorCause} />
+            )}
+          </Column>
+        )}
       </Column>
       <ExpressionLine text={expression} />
-      <Column paddingHorizontal="$lg" paddingBottom="$xs">
+      <Column paddingHorizontal="$lg" marginTop={-2}>
         <Figure
           label="Result"
           text={figure}

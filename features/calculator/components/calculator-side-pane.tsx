@@ -1,29 +1,19 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
-import { useStore } from "zustand";
 
 import { SPACING } from "@/config/design-tokens";
-import { showErrorToast } from "@/core/feedback/toast";
 import { DIGIT_KEYS } from "@/features/calculator/services/reduce-calculator";
-import type { Calculator } from "@/features/calculator/store";
+import { enterInput, useKeypadStatus } from "@/features/calculator/store";
 import { ListCard, Section } from "@/shared/components/card";
 import { RegisterGrid } from "@/shared/components/register-grid";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { formatTextParts } from "@/shared/format/format-number";
-import { openTool } from "@/shared/navigation/open-screen";
-import { loadHistoryInputs, useHistoryEntries, type HistoryEntry } from "@/stores/history-store";
+import { reloadEntry } from "@/shared/history/reload-entry";
+import { useHistoryEntries } from "@/stores/history-store";
 import { useNumberFormat } from "@/stores/settings-store";
 
 const RECENT_ENTRY_COUNT = 8;
-
-async function reloadEntry(entry: HistoryEntry): Promise<void> {
-  try {
-    openTool(entry.tool, await loadHistoryInputs(entry));
-  } catch {
-    showErrorToast("This calculation could not be read.");
-  }
-}
 
 function RecentCalculations(): ReactElement {
   const numberFormat = useNumberFormat();
@@ -59,18 +49,14 @@ function RecentCalculations(): ReactElement {
 }
 
 /** The memory registers and the latest calculations, beside the keypad on a tablet. */
-export function CalculatorSidePane({
-  calculator,
-}: {
-  readonly calculator: Calculator;
-}): ReactElement {
-  const pendingMemoryKey = useStore(calculator.store, (state) => state.pendingMemoryKey);
+export function CalculatorSidePane(): ReactElement {
+  const pendingMemoryKey = useKeypadStatus((state) => state.pendingMemoryKey);
   const isStoring = pendingMemoryKey === "STO" || pendingMemoryKey === "M+";
 
   /** A register stands for its digit key, and implies RCL when no memory key is waiting. */
   function selectRegister(index: number): void {
-    if (pendingMemoryKey === null) calculator.enterInput("RCL");
-    calculator.enterInput(DIGIT_KEYS[index]);
+    if (pendingMemoryKey === null) enterInput("RCL");
+    enterInput(DIGIT_KEYS[index]);
   }
 
   return (

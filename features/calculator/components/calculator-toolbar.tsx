@@ -4,11 +4,13 @@ import {
   abbreviateRegisters,
   listUsedRegisters,
 } from "@/features/calculator/services/describe-registers";
+import { pasteClipboard } from "@/features/calculator/store";
 import { IconButton } from "@/shared/components/button";
 import { Chip } from "@/shared/components/chip";
 import { Row } from "@/shared/components/layout";
 import { useAnnouncement } from "@/shared/components/use-announcement";
 import { openScreen } from "@/shared/navigation/open-screen";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useMemoryValues } from "@/stores/memory-store";
 import { updateSettings, useSetting } from "@/stores/settings-store";
 
@@ -17,15 +19,17 @@ const MODES = {
   ALG: { name: "Algebraic mode", otherMode: "CHN", action: "Switch to chain mode" },
 } as const;
 
-export function CalculatorToolbar({ onPaste }: { readonly onPaste: () => void }): ReactElement {
+export function CalculatorToolbar(): ReactElement {
   const evalMode = useSetting("evalMode");
   const usedRegisters = listUsedRegisters(useMemoryValues());
   const { name, otherMode, action } = MODES[evalMode];
+  // Larger text leaves room for two items only, and the toolbar must stay one row high.
+  const maxItemCount = useFontScale() > 1.2 ? 2 : 3;
   useAnnouncement(name);
 
   return (
-    <Row paddingLeft="$lg" paddingRight={6} paddingTop="$xs" alignItems="flex-start">
-      <Row flex={1} columnGap="$sm" flexWrap="wrap">
+    <Row paddingLeft="$lg" paddingRight={6}>
+      <Row flex={1} gap="$sm">
         <Chip
           tone="tinted"
           label={evalMode}
@@ -34,13 +38,17 @@ export function CalculatorToolbar({ onPaste }: { readonly onPaste: () => void })
         />
         {usedRegisters.length > 0 && (
           <Chip
-            label={abbreviateRegisters(usedRegisters)}
+            label={abbreviateRegisters(usedRegisters, maxItemCount)}
             accessibilityLabel={`Memory in use: ${usedRegisters.join(", ")}`}
             onPress={() => openScreen("Memory")}
           />
         )}
       </Row>
-      <IconButton icon="clipboard-arrow-down-outline" label="Paste a number" onPress={onPaste} />
+      <IconButton
+        icon="clipboard-arrow-down-outline"
+        label="Paste a number"
+        onPress={pasteClipboard}
+      />
       <IconButton
         icon="help-circle-outline"
         label="Help"

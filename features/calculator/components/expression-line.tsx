@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from "react";
 import { ScrollView } from "react-native";
 
 import { FONT_FAMILIES, SPACING } from "@/config/design-tokens";
+import { useMaxDisplayTextScale } from "@/features/calculator/hooks/use-compact-layout";
 import { Column } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { useColors } from "@/shared/theme/use-colors";
@@ -13,6 +14,7 @@ const FADE_WIDTH = 48;
 export function ExpressionLine({ text }: { readonly text: string }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const { background } = useColors();
+  const maxTextScale = useMaxDisplayTextScale();
   return (
     <Column>
       <ScrollView
@@ -31,7 +33,7 @@ export function ExpressionLine({ text }: { readonly text: string }): ReactElemen
           variant="fieldFigure"
           fontFamily={FONT_FAMILIES.mono}
           color="$textSecondary"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxTextScale}
           aria-hidden={text === ""}
         >
           {/* A space keeps the line's height, so that nothing moves when text appears. */}

@@ -3,7 +3,7 @@ import type { KeyDefinition } from "@/shared/components/key";
 import { createDigitKeys, STANDARD_KEYS } from "@/shared/forms/standard-keys";
 
 export type CalculatorKeyDefinition = KeyDefinition<CalculatorKey>;
-type KeyRows = readonly (readonly CalculatorKeyDefinition[])[];
+export type KeyRow = readonly CalculatorKeyDefinition[];
 
 function createFunctionKey(
   id: CalculatorKey,
@@ -13,26 +13,25 @@ function createFunctionKey(
   return { id, label, spokenLabel, tone: "function" };
 }
 
-export const FUNCTION_ROWS: KeyRows = [
-  [
-    createFunctionKey("STO", "store in memory"),
-    createFunctionKey("RCL", "recall from memory"),
-    createFunctionKey("M+", "add to memory"),
-    createFunctionKey("(", "open parenthesis"),
-    createFunctionKey(")", "close parenthesis"),
-    createFunctionKey("percent", "percent", "%"),
-  ],
-  [
-    createFunctionKey("^", "power", "yˣ"),
-    createFunctionKey("sqrt", "square root", "√x"),
-    createFunctionKey("square", "square", "x²"),
-    createFunctionKey("reciprocal", "reciprocal", "1/x"),
-    createFunctionKey("ln", "natural logarithm"),
-    createFunctionKey("exp", "exponential", "eˣ"),
-  ],
+export const MEMORY_ROW: KeyRow = [
+  createFunctionKey("STO", "store in memory"),
+  createFunctionKey("RCL", "recall from memory"),
+  createFunctionKey("M+", "add to memory"),
+  createFunctionKey("(", "open parenthesis"),
+  createFunctionKey(")", "close parenthesis"),
+  createFunctionKey("percent", "percent", "%"),
 ];
 
-export const MAIN_ROWS: KeyRows = [
+export const SCIENTIFIC_ROW: KeyRow = [
+  createFunctionKey("^", "power", "yˣ"),
+  createFunctionKey("sqrt", "square root", "√x"),
+  createFunctionKey("square", "square", "x²"),
+  createFunctionKey("reciprocal", "reciprocal", "1/x"),
+  createFunctionKey("ln", "natural logarithm"),
+  createFunctionKey("exp", "exponential", "eˣ"),
+];
+
+export const MAIN_ROWS: readonly KeyRow[] = [
   [
     createFunctionKey("C", "clear"),
     createFunctionKey("CE", "clear entry"),

@@ -1,8 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useHardwareBack } from "@/core/navigation/use-hardware-back";
+import { useMaxDisplayTextScale } from "@/features/calculator/hooks/use-compact-layout";
 import type { MemoryKey } from "@/features/calculator/services/calculator-state";
+import { resetKeypadStatus } from "@/features/calculator/store";
 import { Chip } from "@/shared/components/chip";
 import { Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
@@ -19,6 +20,7 @@ interface StatusMessageProps {
 }
 
 export function StatusMessage({ message, isError = false }: StatusMessageProps): ReactElement {
+  const maxTextScale = useMaxDisplayTextScale();
   return (
     <Row
       flexShrink={1}
@@ -33,7 +35,7 @@ export function StatusMessage({ message, isError = false }: StatusMessageProps):
         variant="label"
         color={isError ? "$error" : "$primary"}
         flexShrink={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxTextScale}
       >
         {message}
       </Text>
@@ -41,17 +43,12 @@ export function StatusMessage({ message, isError = false }: StatusMessageProps):
   );
 }
 
-interface MemoryPromptProps {
-  readonly memoryKey: MemoryKey;
-  readonly onCancel: () => void;
-}
-
-export function MemoryPrompt({ memoryKey, onCancel }: MemoryPromptProps): ReactElement {
-  useHardwareBack(useIsFocused(), onCancel);
+export function MemoryPrompt({ memoryKey }: { readonly memoryKey: MemoryKey }): ReactElement {
+  useHardwareBack(true, resetKeypadStatus);
   return (
     <Row gap="$sm">
       <StatusMessage message={MEMORY_PROMPTS[memoryKey]} />
-      <Chip label="Cancel" onPress={onCancel} />
+      <Chip label="Cancel" onPress={resetKeypadStatus} />
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import type { EvaluationMode, NumberFormat } from "@/config/settings-types";
 import { formatTextParts, formatValue } from "@/shared/format/format-number";
 import { formatTypedText } from "@/shared/format/typed-text";
 
-import { evaluateDisplay, type CalculatorState } from "./calculator-state";
+import { evaluateDisplay, type Calculation } from "./calculator-state";
 import { describeClosedExpression, describeExpression } from "./describe-expression";
 
 export interface Display {
@@ -14,7 +14,7 @@ export interface Display {
 }
 
 function formatExpression(
-  { tokens, entry, result }: CalculatorState,
+  { tokens, entry, result }: Calculation,
   evalMode: EvaluationMode,
   format: NumberFormat,
 ): string {
@@ -30,7 +30,7 @@ function formatExpression(
 }
 
 export function buildDisplay(
-  state: CalculatorState,
+  state: Calculation,
   evalMode: EvaluationMode,
   format: NumberFormat,
 ): Display {

@@ -51,7 +51,7 @@ export function removeLastOperand(tokens: Tokens): Tokens {
 }
 
 /** Whether operands and operators alternate, and every ")" closes a "(" within the depth limit. */
-export function isCompleteExpression(tokens: Tokens): boolean {
+export function isWellFormed(tokens: Tokens): boolean {
   let depth = 0;
   for (const [index, token] of tokens.entries()) {
     const isOperandStart = typeof token === "object" || token === "(";
@@ -59,5 +59,5 @@ export function isCompleteExpression(tokens: Tokens): boolean {
     depth += getDepthChange(token);
     if (depth < 0 || depth > MAX_OPEN_PARENTHESES) return false;
   }
-  return endsWithOperand(tokens);
+  return true;
 }

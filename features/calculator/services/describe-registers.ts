@@ -2,9 +2,8 @@ import { DECIMALS_OPTIONS, type NumberFormat } from "@/config/settings-types";
 import { formatScientific, formatValue } from "@/shared/format/format-number";
 
 /** What a digit key holds on the narrowest phone. */
-const MAX_CAPTION_LENGTH = 11;
-const CAPTION_SIGNIFICANT_DIGITS = 5;
-const MAX_LISTED_REGISTERS = 3;
+const MAX_CAPTION_LENGTH = 10;
+const CAPTION_SIGNIFICANT_DIGITS = 4;
 
 /** Returns a register's contents for its key, with fewer decimals or an exponent if it is long. */
 export function formatRegisterCaption(value: number | null, format: NumberFormat): string {
@@ -22,9 +21,9 @@ export function listUsedRegisters(memoryValues: readonly (number | null)[]): str
   return memoryValues.flatMap((value, index) => (value === null ? [] : [`M${index}`]));
 }
 
-/** Returns "M1 · M3", or "M0 · M1 · +8" for a long list. */
-export function abbreviateRegisters(names: readonly string[]): string {
-  if (names.length <= MAX_LISTED_REGISTERS) return names.join(" · ");
-  const listedNames = names.slice(0, MAX_LISTED_REGISTERS - 1);
+/** Returns "M1 · M3", or "M0 · M1 · +8" for more than `maxItemCount` names. */
+export function abbreviateRegisters(names: readonly string[], maxItemCount: number): string {
+  if (names.length <= maxItemCount) return names.join(" · ");
+  const listedNames = names.slice(0, maxItemCount - 1);
   return [...listedNames, `+${names.length - listedNames.length}`].join(" · ");
 }

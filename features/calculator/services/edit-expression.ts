@@ -3,6 +3,7 @@ import type { EvaluationMode } from "@/config/settings-types";
 import { MINUS_SIGN } from "@/shared/format/format-number";
 import { toTypedText } from "@/shared/format/typed-text";
 import {
+  evaluateExpression,
   isBinaryOperator,
   type BinaryOperator,
   type PostfixFunction,
@@ -23,7 +24,7 @@ function createState(tokens: Tokens, entry: string | null = null): CalculatorSta
 /** Returns the expression that the next key continues: a result, or the tokens with the entry. */
 export function getCurrentTokens(state: CalculatorState): Tokens {
   if (state.result !== null) {
-    const { evaluation } = state.result;
+    const evaluation = evaluateExpression(state.tokens, state.result.evalMode);
     return "value" in evaluation ? [{ value: evaluation.value, style: "significant" }] : [];
   }
   const value = getEntryValue(state);

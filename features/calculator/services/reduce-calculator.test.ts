@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { EVALUATION_MODES, type EvaluationMode } from "@/config/settings-types";
-import { calculatorInputsSchema } from "@/features/calculator/validators";
+import { calculationSchema, calculatorInputsSchema } from "@/features/calculator/validators";
 import { formatTextParts } from "@/shared/format/format-number";
 
 import { buildDisplay } from "./build-display";
@@ -280,9 +280,22 @@ describe("for any key sequence", () => {
       fc.property(sequences, modes, (keys, evalMode) => {
         for (const { inputs, value } of pressKeys(`${keys} =`, evalMode).history) {
           const storedInputs = calculatorInputsSchema.parse(JSON.parse(JSON.stringify(inputs)));
-          const { result } = createResultState(storedInputs, { isRecorded: false });
-          expect(result?.evaluation).toEqual({ value });
+          const state = createResultState(storedInputs, { isRecorded: false });
+          expect(buildDisplay(state, evalMode, FORMAT).value).toBe(value);
         }
+      }),
+      seeded,
+    );
+  });
+
+  test("the calculation reopens from JSON with the same display", () => {
+    fc.assert(
+      fc.property(sequences, modes, (keys, evalMode) => {
+        const { state } = pressKeys(keys, evalMode);
+        const storedCalculation = calculationSchema.parse(JSON.parse(JSON.stringify(state)));
+        expect(buildDisplay(storedCalculation, evalMode, FORMAT)).toEqual(
+          buildDisplay(state, evalMode, FORMAT),
+        );
       }),
       seeded,
     );

@@ -10,6 +10,7 @@ import { addWithoutResidue } from "@/shared/math/rounding";
 import {
   createResultState,
   evaluateDisplay,
+  IDLE_STATUS,
   INITIAL_STATE,
   type CalculatorInputs,
   type CalculatorState,
@@ -154,7 +155,7 @@ export function reduceCalculator(
   input: CalculatorKey | number,
   context: CalculatorContext,
 ): Transition {
-  const state = { ...previousState, pendingMemoryKey: null, notice: null };
+  const state = { ...previousState, ...IDLE_STATUS };
   const transition =
     typeof input === "number"
       ? applyValue(state, input, context.evalMode)

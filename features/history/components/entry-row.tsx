@@ -2,16 +2,17 @@ import { memo, type ReactElement } from "react";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { RADII } from "@/config/design-tokens";
-import { deleteEntry, reloadEntry } from "@/features/history/entry-actions";
+import { showUndoToast } from "@/core/feedback/toast";
 import { openFigureMenu } from "@/shared/components/figure-menu";
 import { IconTile } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { formatTextParts } from "@/shared/format/format-number";
+import { reloadEntry } from "@/shared/history/reload-entry";
 import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
 import { useColors } from "@/shared/theme/use-colors";
-import type { HistoryEntry } from "@/stores/history-store";
+import { deleteHistoryEntry, type HistoryEntry } from "@/stores/history-store";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { SwipeToDelete } from "./swipe-to-delete";
@@ -21,6 +22,10 @@ const ROW_ACTIONS = [
   { name: "delete", label: "Delete" },
   { name: "longpress", label: "Copy" },
 ];
+
+function deleteEntry(entry: HistoryEntry): void {
+  showUndoToast("Calculation deleted", deleteHistoryEntry(entry.id));
+}
 
 interface EntryRowProps {
   readonly entry: HistoryEntry;

@@ -1,8 +1,8 @@
 import { Keyboard } from "react-native";
 
-import { showErrorToast, showUndoToast } from "@/core/feedback/toast";
+import { showErrorToast } from "@/core/feedback/toast";
 import { openTool } from "@/shared/navigation/open-screen";
-import { deleteHistoryEntry, type HistoryEntry, loadHistoryInputs } from "@/stores/history-store";
+import { type HistoryEntry, loadHistoryInputs } from "@/stores/history-store";
 
 /** Opens the entry's tool with its inputs. Nothing is saved until the user solves again. */
 export async function reloadEntry(entry: HistoryEntry): Promise<void> {
@@ -12,8 +12,4 @@ export async function reloadEntry(entry: HistoryEntry): Promise<void> {
   } catch {
     showErrorToast("The inputs of this calculation could not be read.");
   }
-}
-
-export function deleteEntry(entry: HistoryEntry): void {
-  showUndoToast("Calculation deleted", deleteHistoryEntry(entry.id));
 }
