@@ -7,7 +7,6 @@ import { Icon } from "@/shared/components/icon";
 import { Row } from "@/shared/components/layout";
 import { useColors, useThemeName } from "@/shared/theme/use-colors";
 
-const LABEL = "Search history";
 const MAX_QUERY_LENGTH = 60;
 
 interface SearchFieldProps {
@@ -29,8 +28,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <Icon name="magnify" color="textSecondary" />
       <TextInput
         role="searchbox"
-        accessibilityLabel={LABEL}
-        placeholder={LABEL}
+        accessibilityLabel="Search history"
+        placeholder="Tool, number or day"
         value={query}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}

@@ -96,7 +96,7 @@ function NoMatches({ onReset }: { readonly onReset: () => void }): ReactElement 
       <EmptyState
         icon="magnify"
         title="No matches"
-        message="Search for a tool, a word of the summary or a number."
+        message="Search for a tool, a number, or a day such as Monday or Jan 4."
       >
         <Button label="Show all history" tone="secondary" onPress={onReset} />
       </EmptyState>

@@ -84,3 +84,29 @@ test("an amount is found by the text that is displayed, in any format", () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+describe("a search by day", () => {
+  const createdAt = new Date(2027, 0, 4, 23, 30).toISOString();
+  const entry = {
+    ...createEntry("percent", ["Margin ", { value: 25, style: "plain" }]),
+    createdAt,
+  };
+
+  function countMatches(query: string): number {
+    return searchHistory([entry], { query, filter: "all" }, PERIOD).length;
+  }
+
+  test.each(["Monday", "mon", "January", "jan 4", "Jan 4 25", "margin 25 monday"])(
+    "%s finds a margin of 25 from Monday, January 4",
+    (query) => {
+      expect(countMatches(query)).toBe(1);
+    },
+  );
+
+  test.each(["Tuesday", "feb", "jan 5", "jan 25", "4", "monday 26"])(
+    "%s does not find it",
+    (query) => {
+      expect(countMatches(query)).toBe(0);
+    },
+  );
+});

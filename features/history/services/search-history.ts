@@ -5,6 +5,8 @@ import { roundHalfAwayFromZero } from "@/shared/math/rounding";
 import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
 import type { HistoryEntry } from "@/stores/history-store";
 
+import { createDayTest, DAY_TERM_PATTERN } from "./search-by-day";
+
 export const FILTER_LABELS = {
   all: "All",
   CalculatorTab: "Calculator",
@@ -34,6 +36,8 @@ interface TypedNumber {
   readonly decimals: number;
 }
 
+/** A term is one word, or a month with its day. */
+const QUERY_TERM = new RegExp(`(?:${DAY_TERM_PATTERN})(?!\\S)|\\S+`, "gi");
 const NUMERIC_WORD = /^[-−+($€£]*([\d.,]*\d[\d.,]*)[%)]*$/;
 const CENT_DECIMALS = 2;
 
@@ -76,34 +80,36 @@ function createNumberTest(
   };
 }
 
-function createWordTest(word: string, format: NumberFormat): (entry: HistoryEntry) => boolean {
-  const pattern = new RegExp(word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i");
-  const numberTests = readNumbers(word, format).map((typed) => createNumberTest(typed, format));
+function createTermTest(term: string, format: NumberFormat): (entry: HistoryEntry) => boolean {
+  const pattern = new RegExp(term.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"), "i");
+  const numberTests = readNumbers(term, format).map((typed) => createNumberTest(typed, format));
+  const isOnDay = createDayTest(term);
   const matchingTools = TOOL_KINDS.filter((tool) =>
     pattern.test(`${TOOL_CATALOG[tool].title} ${TOOL_KEYWORDS[tool] ?? ""}`),
   );
 
-  return ({ tool, summary, summaryParts }) =>
+  return ({ tool, summary, summaryParts, createdAt }) =>
     matchingTools.includes(tool) ||
     pattern.test(summary) ||
+    (isOnDay !== null && isOnDay(new Date(createdAt))) ||
     numberTests.some((isMatch) =>
       summaryParts.some((part) => typeof part !== "string" && isMatch(Math.abs(part.value))),
     );
 }
 
 /**
- * Returns the entries of `filter` that match every word of `query`: in the tool's name, in the
- * summary, or as a number. Numbers are compared by value, so no entry has to be formatted.
+ * Returns the entries of `filter` that match every term of `query`: in the tool's name, in the
+ * summary, as its day, or as a number. Numbers are compared by value, so no entry is formatted.
  */
 export function searchHistory(
   entries: readonly HistoryEntry[],
   { query, filter }: HistorySearch,
   format: NumberFormat,
 ): readonly HistoryEntry[] {
-  const wordTests = (query.match(/\S+/g) ?? []).map((word) => createWordTest(word, format));
+  const termTests = (query.match(QUERY_TERM) ?? []).map((term) => createTermTest(term, format));
   return entries.filter(
     (entry) =>
       (filter === "all" || MAIN_ROUTE_TABS[TOOL_CATALOG[entry.tool].route] === filter) &&
-      wordTests.every((isMatch) => isMatch(entry)),
+      termTests.every((isMatch) => isMatch(entry)),
   );
 }
