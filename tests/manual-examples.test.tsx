@@ -8,6 +8,7 @@ import { calculateNpv } from "@/features/cash-flow/services/calculate-npv";
 import { findIrrPercents } from "@/features/cash-flow/services/find-irr-percents";
 import { cashFlowInputsSchema } from "@/features/cash-flow/validators";
 import { MANUAL_PAGES } from "@/features/help/content/manual-pages";
+import { splitStep } from "@/features/help/services/split-step";
 import { solvePercent } from "@/features/percent/services/solve-percent";
 import { percentInputsSchema } from "@/features/percent/validators";
 import { convertRate } from "@/features/rate-conversion/services/convert-rate";
@@ -117,4 +118,27 @@ describe("Try it", () => {
 
     expect(getHistoryEntries()).toEqual([]);
   });
+});
+
+/** The button that leads to the second screen, for tools whose steps cover two. */
+const SECOND_SCREEN_BUTTONS: Partial<Record<ToolKind, string>> = {
+  amort: "Solve",
+  stats2: "Results",
+};
+
+function isMissingFromScreen(label: string): boolean {
+  return screen.queryAllByText(label).length + screen.queryAllByLabelText(label).length === 0;
+}
+
+test.each(TOOL_KINDS)("every label in the steps for %s is on the tool's screens", async (tool) => {
+  const labels = MANUAL_PAGES[tool].steps
+    .flatMap(splitStep)
+    .flatMap(({ text, isLabel }) => (isLabel ? [text] : []));
+  const secondScreenButton = SECOND_SCREEN_BUTTONS[tool];
+
+  await tryExample(tool);
+  const remainingLabels = labels.filter(isMissingFromScreen);
+  if (secondScreenButton !== undefined) await tap(secondScreenButton);
+
+  expect(remainingLabels.filter(isMissingFromScreen)).toEqual([]);
 });

@@ -15,10 +15,10 @@ const PAYMENT_TIMING_MISTAKE = {
 export const TVM_PAGE: ManualPage = {
   summary: "Solve loans and savings",
   steps: [
-    "Set the payments per year (P/YR), and Begin or End.",
-    "Fill four of N, I/YR, PV, PMT and FV. Enter 0 for an amount that does not apply.",
-    "Leave the unknown blank and tap Solve.",
-    "For a what-if, change one field and tap Solve again. Tap Amortize for the schedule.",
+    "Fill four of **Periods** (N), **Annual rate** (I/YR), **Present value** (PV), **Payment** (PMT) and **Future value** (FV). Enter 0 for an amount that does not apply.",
+    "Check **Payments per year** (P/YR), and **Begin** or **End**.",
+    "Leave the unknown blank and tap **Solve**.",
+    "For a what-if, change one field and solve again. Tap **Amortize** for the schedule.",
   ],
   mistakes: [
     {
@@ -58,10 +58,10 @@ export const TVM_PAGE: ManualPage = {
 export const AMORTIZATION_PAGE: ManualPage = {
   summary: "Schedule every payment",
   steps: [
-    "Enter the loan amount, the annual rate and the number of periods.",
-    "Leave the payment blank to have it calculated. Add the first payment's date to date the rows.",
-    "Add Extra payments to see the interest and time that they save.",
-    "Tap Solve to open the schedule. Export PDF or Export CSV shares it.",
+    "Enter the **Loan amount**, the **Annual rate** and the number of **Periods**.",
+    "Leave **Payment** blank to have it calculated. Set the **First payment date** to date the rows.",
+    "Add **Extra payments** to see the interest and time that they save.",
+    "Tap **Solve** to open the schedule, then **Export PDF** or **Export CSV** to share it.",
   ],
   mistakes: [
     {
@@ -108,9 +108,9 @@ export const CASH_FLOW_PAGE: ManualPage = {
   summary: "Judge an investment",
   steps: [
     "Enter CF0, the amount at the start. An investment is negative.",
-    "Tap Add cash flow for each later amount, and enter how many periods it repeats for.",
-    "Enter the discount rate per period. IRR does not need one.",
-    "Tap Solve for NPV and IRR. Save list keeps the flows under a name.",
+    "Tap **Add cash flow** for each later amount. After its ×, enter how many periods it repeats for.",
+    "Enter the **Discount rate per period**. IRR does not need one.",
+    "Tap **Solve** for NPV and IRR. **Save list** keeps the flows under a name.",
   ],
   mistakes: [
     {
@@ -138,7 +138,7 @@ export const CASH_FLOW_PAGE: ManualPage = {
     ],
     entries: [
       ["CF0", toPlainPart(-1000)],
-      ["Next flow", "500 × 3"],
+      ["CF1", "500, count 3"],
       ["Discount rate", "10%"],
     ],
     answers: [
@@ -156,9 +156,9 @@ export const CASH_FLOW_PAGE: ManualPage = {
 export const PERCENT_PAGE: ManualPage = {
   summary: "Price goods, compare values",
   steps: [
-    "Choose the tab for margin, markup, percent change or percent of total.",
+    "Choose **Margin**, **Markup**, **Change** or **Of total**.",
     "Fill any two fields and leave the third blank.",
-    "Tap Solve. Margin and Markup also show the profit and the other ratio.",
+    "Tap **Solve**. A margin or a markup also shows the profit and the other ratio.",
   ],
   mistakes: [
     {
@@ -185,9 +185,9 @@ export const PERCENT_PAGE: ManualPage = {
 export const RATE_PAGE: ManualPage = {
   summary: "Compare interest rates",
   steps: [
-    "Choose how often the rate compounds.",
-    "Enter the nominal or the effective rate, and leave the other blank.",
-    "Tap Solve. The equivalent rates at other frequencies appear with the answer.",
+    "Set **Compounding per year**.",
+    "Enter the **Nominal rate** or the **Effective rate**, and leave the other blank.",
+    "Tap **Solve**. The equivalent rates at other frequencies appear with the answer.",
   ],
   mistakes: [
     {

@@ -11,6 +11,7 @@ export interface WorkedExample {
 
 export interface ManualPage {
   readonly summary: string;
+  /** A label of the tool's screen is written `**Solve**`. */
   readonly steps: readonly string[];
   readonly mistakes: readonly { readonly title: string; readonly advice: string }[];
   readonly example: WorkedExample;

@@ -13,10 +13,10 @@ import { REGRESSION_PAGE, SUMMARY_PAGE } from "./statistics-manual";
 const KEYPAD_PAGE: ManualPage = {
   summary: "Use the keys and memory",
   steps: [
-    "Key in a calculation and press =. It is saved to History, and you can continue from its result.",
-    "Tap the badge to switch modes. CHN works from left to right. ALG does × and ÷ first, and has parentheses.",
-    "Press STO and a digit to store the number on display. RCL recalls a register, and M+ adds to it.",
-    "Backspace takes back one key, even after =. CE clears the last number, and C the whole calculation.",
+    "Key in a calculation and press **=**. It is saved to **History**, and you can continue from its result.",
+    "Tap the **CHN** badge to switch modes. CHN works from left to right. ALG does × and ÷ first, and has parentheses.",
+    "Press **STO** and a digit to store the number on display. **RCL** recalls a register, and **M+** adds to it.",
+    "Backspace takes back one key, even after =. **CE** clears the last number, and **C** the whole calculation.",
     "Press and hold the result to copy it.",
   ],
   mistakes: [
@@ -50,10 +50,10 @@ const KEYPAD_PAGE: ManualPage = {
 const SCALE_PAGE: ManualPage = {
   summary: "Take real sizes off a drawing",
   steps: [
-    "Choose the drawing's scale. If it is not listed, tap New custom scale.",
-    "Enter the length that you measured, and its unit. The real length appears as you type.",
-    "Swap the direction to find how long to draw a real length.",
-    "Use Area for a rectangle, and Find scale when you know one real length on the print.",
+    "Choose the drawing's scale. If it is not listed, tap + at the top for a **New custom scale**.",
+    "Under **On the drawing**, enter the length that you measured, and its unit. The real length appears as you type.",
+    "Tap **Swap direction**, the round button, to find how long to draw a real length.",
+    "Use **Area** for a rectangle, and **Find scale** when you know one real length on the print.",
   ],
   mistakes: [
     {

@@ -3,10 +3,10 @@ import type { ManualPage } from "./manual-page";
 export const SUMMARY_PAGE: ManualPage = {
   summary: "Summarize a list of values",
   steps: [
-    "Choose one variable and enter a value in each row. Next moves to a new row.",
-    "To bring in a table from a spreadsheet or a file, tap Paste or import.",
-    "Turn on Frequencies if a value occurs several times.",
-    "Tap Results for the summary, or Plot for a histogram.",
+    "Choose **1 variable** and enter a value in each row. The Next key moves to a new row.",
+    "To bring in a table from a spreadsheet or a file, tap **Import**, the arrow at the top.",
+    "Turn on **Frequencies** if a value occurs several times.",
+    "Tap **Results** for the summary, or **Plot** for a histogram.",
   ],
   mistakes: [
     {
@@ -37,10 +37,10 @@ export const SUMMARY_PAGE: ManualPage = {
 export const REGRESSION_PAGE: ManualPage = {
   summary: "Fit a line and forecast",
   steps: [
-    "Choose two variables and enter x and y in each row, or tap Paste or import.",
-    "Tap Results for the slope a, the intercept b and the correlation r.",
-    "Under Forecast, enter an x to get its y, or a y to get its x.",
-    "Tap Plot to see the points and the line.",
+    "Choose **2 variables** and enter x and y in each row. For a table, tap **Import**, the arrow at the top.",
+    "Tap **Results** for the slope a, the intercept b and the correlation r.",
+    "Under **Forecast**, enter an x to get its y, or a y to get its x.",
+    "Tap **Plot** to see the points and the line.",
   ],
   mistakes: [
     {

@@ -3,39 +3,15 @@ import type { ReactElement } from "react";
 
 import type { RouteParams } from "@/core/navigation/routes";
 import { ExampleCard } from "@/features/help/components/example-card";
+import { StepList } from "@/features/help/components/step-list";
 import { TopicRow } from "@/features/help/components/topic-row";
 import { MANUAL_PAGES } from "@/features/help/content/manual-pages";
 import { Card, ListCard, Section } from "@/shared/components/card";
-import { Row } from "@/shared/components/layout";
 import { ListRow } from "@/shared/components/list-row";
 import { Screen } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
-import { Text } from "@/shared/components/text";
 import { openScreen, openTool } from "@/shared/navigation/open-screen";
 import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
-
-function StepList({ steps }: { readonly steps: readonly string[] }): ReactElement {
-  return (
-    <Card padding="$lg" gap="$md">
-      {steps.map((step, index) => (
-        <Row key={step} accessible gap="$md" alignItems="flex-start">
-          <Row
-            width={22}
-            height={22}
-            justifyContent="center"
-            borderRadius="$full"
-            backgroundColor="$primaryContainer"
-          >
-            <Text variant="label" color="$primary" maxFontSizeMultiplier={1.2}>
-              {index + 1}
-            </Text>
-          </Row>
-          <Text flex={1}>{step}</Text>
-        </Row>
-      ))}
-    </Card>
-  );
-}
 
 export function ManualPageScreen(): ReactElement {
   const { tool } = useRoute<RouteProp<RouteParams, "ManualPage">>().params;
