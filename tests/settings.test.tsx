@@ -77,3 +77,13 @@ test("a fault at launch is shown in a toast, and in Settings", async () => {
 
   expect(screen.getAllByText(/^History: damaged data was set aside/)).toHaveLength(2);
 });
+
+test("a fault at launch is flagged in the More list", async () => {
+  await renderApp({
+    prepareStorage: ({ values }) => void values.set(getDocumentKey("history"), '{"version":1,"da'),
+  });
+
+  await tap("More");
+
+  expect(screen.getByText("Some stored data did not open")).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import type { AppDriver, Scenario } from "@/dev/screenshots/app-driver";
+import { type AppDriver, type Scenario, WIDEST_FORMAT } from "@/dev/screenshots/app-driver";
 
 const BACKUP_PATH = "tests/fixtures/storage/backup.v1.json";
 
@@ -29,10 +29,10 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: "settings-fault",
-    documents: { history: [{ id: 7 }] },
+    name: "settings-widest",
+    settings: WIDEST_FORMAT,
     async run(app) {
-      await app.tap("More", "Settings", "6 decimals", "Comma");
+      await app.tap("More", "Settings");
       await app.capture("1");
     },
   },
