@@ -124,10 +124,13 @@ export function validateDraft(): CashFlowInputs | null {
   return null;
 }
 
+/** The current list's name, in any letter case, updates that list. Another name adds a list. */
 export function saveDraft(name: string): void {
   const inputs = validateDraft();
   if (inputs === null) return;
-  setDraft({ ...getDraft(), savedListId: saveList(inputs, name), isEdited: false });
+  const currentList = findSavedList(getDraft().savedListId);
+  const replacedId = currentList?.name.toLowerCase() === name.toLowerCase() ? currentList.id : null;
+  setDraft({ ...getDraft(), savedListId: saveList(inputs, name, replacedId), isEdited: false });
   showToast({ message: `Saved “${name}”` });
 }
 
