@@ -90,6 +90,28 @@ test("confirming the question loads the list", async () => {
   expect(getField("CF1 amount")).toHaveDisplayValue("500");
 });
 
+test("Save them first saves the unsaved rows, then loads the list", async () => {
+  await saveProject();
+  await enterNumber("CF1 amount", "600");
+  await tap("Saved lists", "Press", "Save them first");
+
+  await enterText("Name", "Lathe");
+  await tap("Save");
+
+  expect(getField("CF1 amount")).toHaveDisplayValue("500");
+  await tap("Saved lists", "Lathe");
+  expect(getField("CF1 amount")).toHaveDisplayValue("600");
+});
+
+test("Save them first over the list being opened shows the saved rows", async () => {
+  await saveProject();
+  await enterNumber("CF1 amount", "600");
+
+  await tap("Saved lists", "Press", "Save them first", "Save");
+
+  expect(getField("CF1 amount")).toHaveDisplayValue("600");
+});
+
 test("a list is renamed", async () => {
   await saveProject();
   await tap("Saved lists", "Rename Press");

@@ -62,6 +62,14 @@ describe("results", () => {
     expect(screen.getByText(/^NPV is zero at 10.00% and 20.00%.*NPV and MIRR/)).toBeOnTheScreen();
   });
 
+  test("two IRRs come with the verdict of the NPV", async () => {
+    await openCashFlow();
+
+    await tap("Try two IRRs");
+
+    expect(screen.getByText(/At 15% a period, you gain 189.04/)).toBeOnTheScreen();
+  });
+
   test("the chart has a text summary", async () => {
     await solveProject();
 
@@ -159,6 +167,26 @@ describe("rows", () => {
     await flushUpdates();
 
     expect(getRowAmounts()).toEqual(["−100", "2", "1", "3"]);
+  });
+
+  test("a dragged row moves to the index at which it is dropped", async () => {
+    await enterThreeRows();
+
+    fireEvent(getControl("CF1 options"), "longPress");
+    fireEvent(getControl("CF1 options"), "reorder", { from: 0, to: 2 });
+    await flushUpdates();
+
+    expect(getRowAmounts()).toEqual(["−100", "2", "3", "1"]);
+  });
+
+  test("starting a drag closes the number pad", async () => {
+    await enterThreeRows();
+    await enterNumber("CF2 amount", "7");
+
+    fireEvent(getControl("CF1 options"), "longPress");
+    await flushUpdates();
+
+    expect(screen.queryByLabelText("Hide number pad")).not.toBeOnTheScreen();
   });
 
   test("a row is deleted", async () => {

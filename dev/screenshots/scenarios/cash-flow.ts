@@ -47,6 +47,7 @@ export const scenarios: Scenario[] = [
       await app.scrollBy(END_OF_LIST);
       await app.capture("4-details");
       await app.tap("Export PDF");
+      await app.page.frameLocator("iframe").getByText("Page 1 of 1").waitFor();
       await app.capture("5-report");
     },
   },
@@ -65,6 +66,7 @@ export const scenarios: Scenario[] = [
       await dragRow(app, "CF1", 45);
       await app.capture("4-dragging");
       await app.page.mouse.up();
+      await app.findByLabel("CF2 amount", 'input[value="230,000"]').waitFor();
       await app.capture("5-dropped");
       await app.tap("CF1 options", "Delete row");
       await app.capture("6-undo");

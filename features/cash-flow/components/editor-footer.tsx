@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { readClipboardText } from "@/core/device/clipboard";
-import { submitDraft } from "@/features/cash-flow/draft-store";
+import { submitDraft, validateDraft } from "@/features/cash-flow/draft-store";
 import { addRow } from "@/features/cash-flow/row-actions";
 import { Button, ButtonRow } from "@/shared/components/button";
 import { Card } from "@/shared/components/card";
@@ -12,11 +12,12 @@ import { Touchable } from "@/shared/components/touchable";
 
 import { PasteSheet } from "./paste-sheet";
 import { RateField } from "./rate-field";
-import { SaveListButton } from "./save-list-button";
+import { SaveListSheet } from "./save-list-sheet";
 
 /** The foot of the editor's card, the reinvestment rate and the form's buttons. */
 export function EditorFooter(): ReactElement {
   const [pastedText, setPastedText] = useState<string | null>(null);
+  const [isSaveOpen, setIsSaveOpen] = useState(false);
 
   async function openPasteSheet(): Promise<void> {
     setPastedText(await readClipboardText());
@@ -35,13 +36,18 @@ export function EditorFooter(): ReactElement {
           <RateField name="reinvestmentRatePercent" label="Reinvestment rate per period" />
         </Card>
         <Text variant="caption" color="$textSecondary" paddingHorizontal="$lg">
-          For MIRR. Left blank, it is the discount rate.
+          For MIRR. Leave it blank to use the discount rate.
         </Text>
       </Column>
       <ButtonRow>
-        <SaveListButton />
+        <Button
+          label="Save list"
+          tone="secondary"
+          onPress={() => setIsSaveOpen(validateDraft() !== null)}
+        />
         <Button label="Solve" onPress={submitDraft} />
       </ButtonRow>
+      <SaveListSheet isOpen={isSaveOpen} onClose={() => setIsSaveOpen(false)} />
       <PasteSheet text={pastedText} onClose={() => setPastedText(null)} />
     </Column>
   );

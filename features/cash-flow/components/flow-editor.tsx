@@ -24,6 +24,8 @@ const DRAG_ACTIVATION_DISTANCE = 10;
 const INITIAL_ROW_COUNT = 14;
 /** In viewport heights: one above and one below the visible rows. */
 const WINDOW_SIZE = 3;
+/** The dragged row stays opaque, so that the row beneath does not show through its figures. */
+const DRAGGED_ROW_ANIMATIONS = { opacity: 1 };
 
 interface FlowEditorProps {
   /** Scrolls with the list, above the form. */
@@ -98,6 +100,7 @@ function FlowList({ result, details, scrollProps, listRef }: FlowListProps): Rea
         windowSize={WINDOW_SIZE}
         contentContainerStyle={LIST_CONTENT_STYLE}
         keyboardShouldPersistTaps={keyboardShouldPersistTaps}
+        cellAnimations={DRAGGED_ROW_ANIMATIONS}
         panGesture={panGesture}
         onScroll={scrollHandler}
         onReorder={({ from, to }) => moveRow(from, to)}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { MONO_GLYPH_WIDTH, TEXT_STYLES } from "@/config/design-tokens";
+import { MONO_GLYPH_WIDTH, SPACING, TEXT_STYLES } from "@/config/design-tokens";
 import { submitDraft } from "@/features/cash-flow/draft-store";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
@@ -14,12 +14,14 @@ import { useNumberFormat } from "@/stores/settings-store";
 export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
 
 /** The width of a row's count and handle, which CF0 leaves empty so that all amounts align. */
-const TRAILING_WIDTH = 104;
-const LABEL_WIDTH = 100;
+const TRAILING_WIDTH = 108;
+const LABEL_WIDTH = 92;
 /** The amount takes the spare width of a shared line. A label alone on its line takes all of it. */
 const AMOUNT_FLEX_GROW = 100;
 /** An amount wraps under its label rather than shrink below this. */
 const MIN_AMOUNT_FONT_SIZE = TEXT_STYLES.tableFigure.fontSize + 1;
+/** In characters: room for the placeholder and the first digits. */
+const MIN_AMOUNT_LENGTH = 6;
 
 interface FlowLineProps extends Pick<FieldBinding, "id" | "value" | "onChange" | "onNext"> {
   /** "CF1" */
@@ -42,7 +44,10 @@ export function FlowLine({
 }: FlowLineProps): ReactElement {
   const fontScale = useFontScale();
   const amountLength = NUMBER_EDITOR.format(field.value, useNumberFormat()).length;
-  const amountWidth = Math.max(6, amountLength) * MIN_AMOUNT_FONT_SIZE * MONO_GLYPH_WIDTH;
+  const amountWidth =
+    Math.max(MIN_AMOUNT_LENGTH, amountLength) * MIN_AMOUNT_FONT_SIZE * MONO_GLYPH_WIDTH * fontScale;
+  // A long CF0 takes the empty trailing space before it wraps.
+  const minTrailingWidth = trailing ? TRAILING_WIDTH : SPACING.lg;
 
   return (
     <FieldRow
@@ -62,19 +67,22 @@ export function FlowLine({
             {periods}
           </Text>
         </Column>
-        <Row
-          flexGrow={AMOUNT_FLEX_GROW}
-          flexShrink={1}
-          flexBasis={amountWidth * fontScale + TRAILING_WIDTH}
-        >
-          <NumberInput
-            {...field}
-            label={`${symbol} amount`}
-            hint={error ?? periods}
-            placeholder={isActive ? undefined : "Enter"}
-            action={SOLVE_ACTION}
-          />
-          <Row width={TRAILING_WIDTH} justifyContent="flex-end">
+        <Row flexGrow={AMOUNT_FLEX_GROW} flexShrink={1} flexBasis={amountWidth + minTrailingWidth}>
+          <Row flexGrow={1} flexShrink={trailing ? 1 : 0} flexBasis={amountWidth}>
+            <NumberInput
+              {...field}
+              label={`${symbol} amount`}
+              hint={error ?? periods}
+              placeholder={isActive ? undefined : "Enter"}
+              action={SOLVE_ACTION}
+            />
+          </Row>
+          <Row
+            width={TRAILING_WIDTH}
+            minWidth={minTrailingWidth}
+            flexShrink={1}
+            justifyContent="flex-end"
+          >
             {trailing}
           </Row>
         </Row>

@@ -82,9 +82,10 @@ interface CountInputProps {
 function CountInput({ row, index, isActive, error }: CountInputProps): ReactElement {
   const id = getRowFieldId(row.id, "count");
   const color = error === undefined ? "primary" : "error";
+  const hasOneDigit = String(row.count).length <= 1;
   return (
     <Pressable accessible={false} onPress={() => focusField(id)}>
-      <Row width={52} paddingLeft={11} paddingRight={4} gap={4}>
+      <Row width={52} paddingLeft={hasOneDigit ? 15 : 11} paddingRight={4} gap={4}>
         <Row
           position="absolute"
           left={0}

@@ -2,15 +2,17 @@ import type { ReactElement } from "react";
 
 import type { NumberFormat } from "@/config/settings-types";
 import { showErrorToast, showUndoToast } from "@/core/feedback/toast";
-import { hasUnsavedAmounts, loadInputs } from "@/features/cash-flow/draft-store";
+import { hasUnsavedAmounts, loadInputs, validateDraft } from "@/features/cash-flow/draft-store";
 import { useCurrentList } from "@/features/cash-flow/hooks/use-current-list";
 import {
   deleteSavedList,
+  findSavedList,
   loadSavedList,
   renameSavedList,
   type SavedList,
   useSavedLists,
 } from "@/features/cash-flow/saved-lists-store";
+import { Button } from "@/shared/components/button";
 import { ConfirmationSheet } from "@/shared/components/confirmation-sheet";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SavedItemsSheet } from "@/shared/components/saved-items-sheet";
@@ -20,10 +22,12 @@ import { formatInputNumber } from "@/shared/forms/field-value";
 import { NameSheet } from "@/shared/forms/name-sheet";
 import { useNumberFormat } from "@/stores/settings-store";
 
+import { SaveListSheet } from "./save-list-sheet";
+
 /** The one sheet that is open. */
 export type SavedListsStep =
   | { readonly name: "browse" }
-  | { readonly name: "rename" | "confirmLoad"; readonly list: SavedList };
+  | { readonly name: "rename" | "confirmLoad" | "saveBeforeLoad"; readonly list: SavedList };
 
 interface SavedListsSheetsProps {
   readonly step: SavedListsStep | null;
@@ -35,7 +39,10 @@ function describeList({ initialFlow, periodCount }: SavedList, format: NumberFor
   return `CF0 ${formatInputNumber(initialFlow, format)} · ${periods}`;
 }
 
-async function openList(list: SavedList): Promise<void> {
+/** Takes an id, because saving first can replace the list's record. */
+async function openList(id: string): Promise<void> {
+  const list = findSavedList(id);
+  if (list === undefined) return;
   try {
     loadInputs(await loadSavedList(list), list.id);
   } catch {
@@ -54,8 +61,13 @@ export function SavedListsSheets({ step, onStepChange }: SavedListsSheetsProps):
       onStepChange({ name: "confirmLoad", list });
     } else {
       onStepChange(null);
-      void openList(list);
+      void openList(list.id);
     }
+  }
+
+  /** An invalid draft cannot be saved, so the sheets close and the field to correct shows. */
+  function requestSaveBeforeLoad(list: SavedList): void {
+    onStepChange(validateDraft() === null ? null : { name: "saveBeforeLoad", list });
   }
 
   return (
@@ -92,10 +104,20 @@ export function SavedListsSheets({ step, onStepChange }: SavedListsSheetsProps):
       <ConfirmationSheet
         isOpen={step?.name === "confirmLoad"}
         title="Discard unsaved cash flows?"
-        message={`Opening “${selectedList?.name}” replaces the cash flows on screen. To keep them, cancel and tap Save list.`}
+        message={`Opening “${selectedList?.name}” replaces the cash flows on screen.`}
         confirmLabel="Discard and open"
-        onConfirm={() => selectedList && openList(selectedList)}
+        onConfirm={() => selectedList && openList(selectedList.id)}
         onClose={() => onStepChange(null)}
+      >
+        <Button
+          label="Save them first"
+          onPress={() => selectedList && requestSaveBeforeLoad(selectedList)}
+        />
+      </ConfirmationSheet>
+      <SaveListSheet
+        isOpen={step?.name === "saveBeforeLoad"}
+        onClose={() => onStepChange(null)}
+        onSaved={() => selectedList && openList(selectedList.id)}
       />
     </>
   );

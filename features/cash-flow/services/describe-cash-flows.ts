@@ -109,13 +109,16 @@ function describeNpv({ inputs, analysis: { npv } }: CashFlowSolution): TextPart[
 /** Returns what the results mean, or why the IRR is missing or ambiguous. */
 export function explainSolution(solution: CashFlowSolution): TextPart[] {
   const { irrPercents, missingIrrReason, npv } = solution.analysis;
+  if (missingIrrReason !== null) {
+    return "reason" in npv ? [missingIrrReason, " ", ...describeNpv(solution)] : [missingIrrReason];
+  }
   if (irrPercents.length === 1) return describeNpv(solution);
-
-  const irrParts =
-    missingIrrReason === null
-      ? ["NPV is zero at ", ...joinRates(irrPercents, "and"), ", so judge by NPV and MIRR instead."]
-      : [missingIrrReason];
-  return "reason" in npv ? [...irrParts, " ", ...describeNpv(solution)] : irrParts;
+  return [
+    "NPV is zero at ",
+    ...joinRates(irrPercents, "and"),
+    ", so judge by NPV and MIRR. ",
+    ...describeNpv(solution),
+  ];
 }
 
 export function toFigure(
