@@ -196,6 +196,39 @@ describe("extra payments", () => {
   });
 });
 
+describe("comparison", () => {
+  async function solveTwoMortgages(): Promise<void> {
+    await openMortgageSchedule();
+    await tap("Edit the loan");
+    await enterNumber("Periods", "180 Solve");
+  }
+
+  test("an earlier loan shows its difference in interest", async () => {
+    await solveTwoMortgages();
+
+    await tap("Compare");
+
+    expect(screen.getByText("127,887.92 more interest")).toBeOnTheScreen();
+  });
+
+  test("choosing an earlier loan opens its schedule and saves nothing", async () => {
+    await solveTwoMortgages();
+
+    await tap("Compare", "360 payments of 1,199.10");
+
+    expect(getFigure("Total interest")).toHaveTextContent("231,676.38");
+    expect(getHistoryEntries()).toHaveLength(2);
+  });
+
+  test("with one loan it leads to the form", async () => {
+    await openMortgageSchedule();
+
+    await tap("Compare", "Try other terms");
+
+    expect(getField("Loan amount")).toHaveDisplayValue("200,000");
+  });
+});
+
 describe("history and storage", () => {
   test("solving the same inputs twice saves one entry", async () => {
     await openMortgageSchedule();
@@ -219,6 +252,35 @@ describe("history and storage", () => {
     expect(getField("Loan amount")).toHaveDisplayValue("200,000");
     expect(screen.getByText("200,000 · 6% · 252 payments")).toBeOnTheScreen();
     expect(getHistoryEntries()).toHaveLength(2);
+  });
+
+  test("showing the schedule after a change of options saves the new loan", async () => {
+    await openMortgageSchedule();
+
+    await tap("Edit the loan", "Begin", "Show schedule");
+
+    expect(getHistoryEntries()[0].summary).toBe("360 payments of 1,193.14 · 200,000 at 6%");
+  });
+
+  test("showing the schedule of a reloaded entry saves nothing", async () => {
+    await openMortgageSchedule();
+    await restartApp();
+    await act(async () => openTool("amort", await loadHistoryInputs(getHistoryEntries()[0])));
+
+    await tap("Show schedule");
+
+    expect(getHistoryEntries()).toHaveLength(1);
+  });
+
+  test("Undo restores unsolvable inputs that a reload replaced", async () => {
+    await openMortgageSchedule();
+    await tap("Edit the loan");
+    await solveLoan("75000 Next 5 Next 1201");
+    await act(async () => openTool("amort", await loadHistoryInputs(getHistoryEntries()[0])));
+
+    await tap("Undo");
+
+    expect(getField("Loan amount")).toHaveDisplayValue("75,000");
   });
 
   test("the version 1 draft opens", async () => {

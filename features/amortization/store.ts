@@ -5,7 +5,10 @@ import type { FieldValue } from "@/shared/forms/field-value";
 import { closeNumberPad } from "@/shared/forms/number-pad-store";
 import { recordCalculation } from "@/shared/history/record-calculation";
 import { openScreen } from "@/shared/navigation/open-screen";
+import { getHistoryEntries } from "@/stores/history-store";
 
+import type { Amortization } from "./services/amortize-loan";
+import { isLoanRecorded, toLoanSummary } from "./services/compare-loans";
 import { summarizeAmortization } from "./services/describe-amortization";
 import { amortizeDraft, createBlankLoanDraft, toLoanDraft } from "./services/loan-draft";
 import {
@@ -75,6 +78,12 @@ export function submitLoan(): void {
   if (recordSchedule()) openScreen("AmortizationSchedule");
 }
 
+/** Opens the schedule of a solved loan, and saves the loan unless History has it, as after a reload. */
+export function showSchedule(amortization: Amortization): void {
+  if (!isLoanRecorded(getHistoryEntries(), toLoanSummary(amortization))) recordSchedule();
+  openScreen("AmortizationSchedule");
+}
+
 /** Fills the form and shows the result without saving it. */
 export function loadLoan(loan: InitialLoan): void {
   closeNumberPad();
@@ -83,7 +92,8 @@ export function loadLoan(loan: InitialLoan): void {
   revealResult();
 
   const hadInputs = Object.values(previousDraft.fields).some((value) => value !== "");
-  if (hadInputs && !previousDraft.isSubmitted) {
+  const wasSolved = previousDraft.isSubmitted && "schedule" in amortizeDraft(previousDraft);
+  if (hadInputs && !wasSolved) {
     showUndoToast("Inputs replaced", () => loanDraft.setValue(previousDraft));
   }
 }

@@ -66,6 +66,22 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "amortization-compare",
+    async run(app) {
+      await openAmortization(app);
+      await app.tap("Try a mortgage", "Compare");
+      await app.capture("1-empty");
+      await app.tap("Try other terms");
+      await app.enterNumber("Annual rate", "5.25 Next 180 Solve");
+      await app.tap("Edit the loan");
+      await app.enterNumber("Annual rate", "5.75 Next 240 Solve");
+      await app.tap("Compare");
+      await app.capture("2-loans");
+      await app.tap(/^180 payments of /);
+      await app.capture("3-opened");
+    },
+  },
+  {
     name: "amortization-errors",
     adBehavior: "failure",
     async run(app) {
@@ -92,6 +108,10 @@ export const scenarios: Scenario[] = [
       await app.capture("1-summary");
       await scrollTable(app, 200_000);
       await app.capture("2-last-rows");
+      await app.tap("Edit the loan");
+      await app.enterNumber("Periods", "600 Solve");
+      await app.tap("Compare");
+      await app.capture("3-compare");
     },
   },
 ];

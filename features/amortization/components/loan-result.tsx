@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 
 import { useLoanOutcome } from "@/features/amortization/hooks/use-loan-outcome";
 import { getResultContent } from "@/features/amortization/services/get-result-content";
-import { loadLoan, submitLoan } from "@/features/amortization/store";
+import { loadLoan, showSchedule, submitLoan } from "@/features/amortization/store";
 import { ResultCard } from "@/shared/components/result-card";
 import { formatTextParts, NO_VALUE } from "@/shared/format/format-number";
-import { openScreen } from "@/shared/navigation/open-screen";
 import { useNumberFormat } from "@/stores/settings-store";
 
 /** The height of the solved card, so that the fields stay put in every state. */
@@ -46,7 +45,7 @@ export function LoanResult(): ReactElement {
     <ResultCard
       minHeight={CARD_HEIGHT}
       {...getResultContent(outcome, numberFormat)}
-      examples={[{ label: "Show schedule", onPress: () => openScreen("AmortizationSchedule") }]}
+      examples={[{ label: "Show schedule", onPress: () => showSchedule(outcome) }]}
     />
   );
 }

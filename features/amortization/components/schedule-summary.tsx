@@ -18,6 +18,7 @@ import { formatTextParts } from "@/shared/format/format-number";
 import { ExportButtons } from "@/shared/reports/export-buttons";
 import { useNumberFormat } from "@/stores/settings-store";
 
+import { ComparisonSheet } from "./comparison-sheet";
 import { ExtrasSheet } from "./extras-sheet";
 import { PaymentSplitCard } from "./payment-split-card";
 import { RoundingSwitch } from "./rounding-switch";
@@ -32,6 +33,7 @@ export function ScheduleSummary({ amortization, view }: ScheduleSummaryProps): R
   const numberFormat = useNumberFormat();
   const extrasSheet = useExtrasSheet();
   const [isRoundingOpen, setIsRoundingOpen] = useState(false);
+  const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const isRounded = amortization.inputs.roundingMode === "cents";
   const notesByTone = groups(listScheduleNotes(amortization), (note) => note.tone);
 
@@ -41,6 +43,7 @@ export function ScheduleSummary({ amortization, view }: ScheduleSummaryProps): R
         {...getResultContent(amortization, numberFormat)}
         examples={[
           { label: amortization.savings ? "Edit extras" : "Pay extra", onPress: extrasSheet.open },
+          { label: "Compare", onPress: () => setIsComparisonOpen(true) },
           {
             label: isRounded ? "Rounded to cents" : "Full precision",
             onPress: () => setIsRoundingOpen(true),
@@ -57,6 +60,11 @@ export function ScheduleSummary({ amortization, view }: ScheduleSummaryProps): R
       <PaymentSplitCard amortization={amortization} />
       <ExportButtons buildReport={() => buildAmortizationReport(amortization, view)} />
       <ExtrasSheet {...extrasSheet} />
+      <ComparisonSheet
+        isOpen={isComparisonOpen}
+        amortization={amortization}
+        onClose={() => setIsComparisonOpen(false)}
+      />
       <Sheet isOpen={isRoundingOpen} title="Rounding" onClose={() => setIsRoundingOpen(false)}>
         <Card>
           <RoundingSwitch />

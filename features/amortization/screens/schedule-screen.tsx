@@ -28,6 +28,7 @@ export function ScheduleScreen(): ReactElement {
   return (
     <Screen
       title="Schedule"
+      helpTool="amort"
       actions={[{ icon: "pencil-outline", label: "Edit the loan", onPress: openLoanForm }]}
     >
       {outcome !== null && "schedule" in outcome ? (

@@ -10,7 +10,7 @@ export interface ScheduleNote {
   readonly parts: readonly TextPart[];
 }
 
-const HALF_CENT = 0.005;
+export const HALF_CENT = 0.005;
 /** A final payment above this multiple of the regular one gets a warning. */
 const LARGE_FINAL_PAYMENT_RATIO = 1.5;
 
