@@ -1,4 +1,4 @@
-import type { WeightedSample } from "./weighted-sample";
+import type { DataPoint } from "./data-point";
 
 export interface Moments {
   readonly sampleSize: number;
@@ -11,13 +11,17 @@ export interface Moments {
   readonly max: number;
 }
 
-function sumSquaredDeviations(sample: WeightedSample, mean: number, sampleSize: number): number {
-  const { values, frequencies } = sample;
+function sumSquaredDeviations(
+  points: readonly DataPoint[],
+  mean: number,
+  sampleSize: number,
+): number {
   let deviationSum = 0;
   let squareSum = 0;
-  for (let index = 0, count = values.length; index < count; index += 1) {
-    const deviation = values[index] - mean;
-    const weightedDeviation = frequencies[index] * deviation;
+  for (let index = 0, count = points.length; index < count; index += 1) {
+    const { x, freq = 1 } = points[index];
+    const deviation = x - mean;
+    const weightedDeviation = freq * deviation;
     deviationSum += weightedDeviation;
     squareSum += weightedDeviation * deviation;
   }
@@ -26,11 +30,10 @@ function sumSquaredDeviations(sample: WeightedSample, mean: number, sampleSize: 
 }
 
 /**
- * Returns the sums of a non-empty sample by the corrected two-pass method. The sum is compensated,
+ * Returns the sums of x over one or more points by the corrected two-pass method. The sum is compensated,
  * and is 0 when it is smaller than the round-off in its terms (0.1, 0.2, −0.3).
  */
-export function calculateMoments(sample: WeightedSample): Moments {
-  const { values, frequencies } = sample;
+export function calculateMoments(points: readonly DataPoint[]): Moments {
   let sampleSize = 0;
   let roundedSum = 0;
   let roundingError = 0;
@@ -38,26 +41,25 @@ export function calculateMoments(sample: WeightedSample): Moments {
   let sumOfSquares = 0;
   let min = Infinity;
   let max = -Infinity;
-  for (let index = 0, count = values.length; index < count; index += 1) {
-    const value = values[index];
-    const frequency = frequencies[index];
-    const term = frequency * value;
+  for (let index = 0, count = points.length; index < count; index += 1) {
+    const { x, freq = 1 } = points[index];
+    const term = freq * x;
     // Knuth's two-sum gives the exact error of the addition.
     const nextSum = roundedSum + term;
     const addedPart = nextSum - roundedSum;
     roundingError += roundedSum - (nextSum - addedPart) + (term - addedPart);
     roundedSum = nextSum;
-    sampleSize += frequency;
+    sampleSize += freq;
     absoluteSum += term < 0 ? -term : term;
-    sumOfSquares += term * value;
-    if (value < min) min = value;
-    if (value > max) max = value;
+    sumOfSquares += term * x;
+    if (x < min) min = x;
+    if (x > max) max = x;
   }
 
   const exactSum = roundedSum + roundingError;
   const sum = Math.abs(exactSum) <= Number.EPSILON * absoluteSum ? 0 : exactSum;
   const isConstant = min === max;
   const mean = isConstant ? min : sum / sampleSize;
-  const sumOfSquaredDeviations = isConstant ? 0 : sumSquaredDeviations(sample, mean, sampleSize);
+  const sumOfSquaredDeviations = isConstant ? 0 : sumSquaredDeviations(points, mean, sampleSize);
   return { sampleSize, sum, sumOfSquares, mean, sumOfSquaredDeviations, min, max };
 }

@@ -69,3 +69,25 @@ test("quartiles with frequencies equal d3's quantiles of the repeated values", (
     { seed: 1, numRuns: 300 },
   );
 });
+
+test.each([0, 156, 2500])(
+  "an outlier at index %d of 5,000 moves no quartile far",
+  (outlierIndex) => {
+    const values = Array.from({ length: 4999 }, (_, index) => index);
+    values.splice(outlierIndex, 0, 1e12);
+
+    expect(summarizeValues(...values)).toMatchObject({
+      firstQuartile: 1249.75,
+      median: 2499.5,
+      thirdQuartile: 3749.25,
+    });
+  },
+);
+
+test("one value on each side of many equal ones is not a quartile", () => {
+  expect(summarizeValues(9, ...Array<number>(100).fill(5), 1)).toMatchObject({
+    firstQuartile: 5,
+    median: 5,
+    thirdQuartile: 5,
+  });
+});

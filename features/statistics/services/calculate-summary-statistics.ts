@@ -3,7 +3,6 @@ import { addWithoutResidue } from "@/shared/math/rounding";
 import { calculateMoments } from "./calculate-moments";
 import { calculateQuantiles } from "./calculate-quantiles";
 import type { DataPoint, Variable } from "./data-point";
-import { toWeightedSample } from "./weighted-sample";
 
 /** A value is null where it is undefined: the spread for n < 2, and all but the sums for n = 0. */
 export interface SummaryStatistics {
@@ -40,17 +39,16 @@ const EMPTY_SUMMARY: SummaryStatistics = {
   range: null,
 };
 
-/** Summarizes one variable of `points`, each counted `freq` times. */
+/** Summarizes one variable of `points`, each counted `freq` times. For "y", all must have one. */
 export function calculateSummaryStatistics(
   points: readonly DataPoint[],
   variable: Variable = "x",
 ): SummaryStatistics {
   if (points.length === 0) return EMPTY_SUMMARY;
 
-  const sample = toWeightedSample(points, variable);
+  const sample = variable === "x" ? points : points.map(({ y = NaN, freq }) => ({ x: y, freq }));
   const moments = calculateMoments(sample);
-  const { sumOfSquaredDeviations, ...totals } = moments;
-  const { sampleSize, min, max } = totals;
+  const { sampleSize, sum, sumOfSquares, mean, sumOfSquaredDeviations, min, max } = moments;
   const sampleVariance = sampleSize < 2 ? null : sumOfSquaredDeviations / (sampleSize - 1);
   const populationVariance = sampleSize < 2 ? null : sumOfSquaredDeviations / sampleSize;
   const [firstQuartile, median, thirdQuartile] = calculateQuantiles(
@@ -59,14 +57,19 @@ export function calculateSummaryStatistics(
     [0.25, 0.5, 0.75],
   );
   return {
-    ...totals,
+    sampleSize,
+    sum,
+    sumOfSquares,
+    mean,
     sampleStandardDeviation: sampleVariance === null ? null : Math.sqrt(sampleVariance),
     populationStandardDeviation: populationVariance === null ? null : Math.sqrt(populationVariance),
     sampleVariance,
     populationVariance,
+    min,
     firstQuartile,
     median,
     thirdQuartile,
+    max,
     range: addWithoutResidue(max, -min),
   };
 }

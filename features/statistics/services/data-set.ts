@@ -57,10 +57,10 @@ export function selectPoints(dataSet: DataSet): DataPoint[] {
   const { kind, hasFrequencies, rows } = dataSet;
   return rows
     .filter((row) => isCountedRow(row, dataSet))
-    .map(({ x, y, freq }) => ({
-      x,
-      y: kind === "two" ? y : undefined,
-      freq: hasFrequencies ? freq : undefined,
+    .map((row) => ({
+      x: row.x,
+      y: kind === "two" ? row.y : undefined,
+      freq: hasFrequencies ? row.freq : undefined,
     }));
 }
 

@@ -3,7 +3,6 @@ import { addWithoutResidue } from "@/shared/math/rounding";
 import { calculateCovariation } from "./calculate-covariation";
 import { calculateMoments } from "./calculate-moments";
 import type { DataPoint } from "./data-point";
-import { toWeightedSample } from "./weighted-sample";
 
 /** The least-squares line y = slope × x + intercept. */
 export interface LinearRegression {
@@ -50,9 +49,7 @@ export function fitLinearRegression(points: readonly DataPoint[]): LinearRegress
 
 /** Returns Σxy. */
 export function calculateSumOfProducts(points: readonly DataPoint[]): number {
-  const { values, frequencies } = toWeightedSample(points, "y");
-  const products = values.map((y, index) => y * points[index].x);
-  return calculateMoments({ values: products, frequencies }).sum;
+  return calculateMoments(points.map(({ x, y = NaN, freq }) => ({ x: x * y, freq }))).sum;
 }
 
 export function forecastY({ slope, intercept }: LinearRegression, x: number): number {
