@@ -1,11 +1,10 @@
-import dayjs from "dayjs";
 import Papa from "papaparse";
 
 import { DISCLAIMER } from "@/config/disclaimer";
 import type { NumberFormat, Separator } from "@/config/settings-types";
 
 import type { Report, ReportCell, ReportColumnStyle, ReportField } from "./report";
-import { formatReportText } from "./report-text";
+import { formatIsoDate, formatIsoDateTime, formatReportText } from "./report-text";
 
 /** Excel reads a file without this mark in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -31,8 +30,8 @@ function formatCsvCell(cell: ReportCell, style: ReportColumnStyle, format: Numbe
     return formatCsvNumber(cell.value, cell.style, format.separator);
   }
   if (typeof cell !== "number") return formatReportText(cell, format);
-  if (style === "date") return dayjs(cell).format("YYYY-MM-DD");
-  if (style === "dateTime") return dayjs(cell).format("YYYY-MM-DD HH:mm:ss");
+  if (style === "date") return formatIsoDate(cell);
+  if (style === "dateTime") return formatIsoDateTime(cell);
   return formatCsvNumber(cell, style, format.separator);
 }
 

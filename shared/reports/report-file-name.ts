@@ -1,8 +1,7 @@
-import dayjs from "dayjs";
-
 import { createFileName } from "@/core/files/file-name";
 
 import type { Report } from "./report";
+import { formatIsoDate } from "./report-text";
 
 interface ReportFileNameOptions {
   readonly extension: "pdf" | "csv";
@@ -16,5 +15,5 @@ export function createReportFileName(report: Report, options: ReportFileNameOpti
   const subtitle = typeof report.subtitle === "string" ? report.subtitle : "";
   const subject = options.preparedFor?.trim() || subtitle;
   const baseName = subject ? `${report.title} - ${subject}` : report.title;
-  return createFileName(baseName, dayjs(options.createdAt).format("YYYY-MM-DD"), options.extension);
+  return createFileName(baseName, formatIsoDate(options.createdAt), options.extension);
 }

@@ -1,5 +1,4 @@
 import { max, sum } from "d3-array";
-import dayjs from "dayjs";
 
 import type { NumberFormat } from "@/config/settings-types";
 import { escapeMarkup } from "@/shared/format/escape-markup";
@@ -8,7 +7,7 @@ import { formatValue } from "@/shared/format/format-number";
 import type { Block } from "./paginate";
 import type { ReportCell, ReportColumn, ReportColumnStyle, ReportTable } from "./report";
 import { CELL_PADDING_EM, METRICS } from "./report-stylesheet";
-import { formatReportDate, formatReportText } from "./report-text";
+import { formatReportDate, formatReportText, formatTime } from "./report-text";
 import { BOLD_WIDTH_RATIO, estimateLineCount, estimateTextWidth } from "./text-metrics";
 
 export interface TableLayout {
@@ -29,7 +28,7 @@ function formatCell(cell: ReportCell, style: ReportColumnStyle, format: NumberFo
   if (cell === null) return "";
   if (typeof cell !== "number") return formatReportText(cell, format);
   if (style === "date") return formatReportDate(cell);
-  if (style === "dateTime") return `${formatReportDate(cell)} ${dayjs(cell).format("HH:mm")}`;
+  if (style === "dateTime") return `${formatReportDate(cell)} ${formatTime(cell)}`;
   return formatValue(cell, style === "label" || style === "text" ? "plain" : style, format);
 }
 
