@@ -7,16 +7,15 @@ import { roundHalfAwayFromZero, SIGNIFICANT_DIGITS, toDecimal } from "@/shared/m
 import { localizeDigits } from "./separators";
 import {
   formatTypedText,
-  MAX_POSITIONAL_EXPONENT,
   MIN_POSITIONAL_EXPONENT,
   replaceAsciiSigns,
+  SCIENTIFIC_THRESHOLD,
   toTypedText,
 } from "./typed-text";
 
 export const MINUS_SIGN = "−";
 export const NO_VALUE = "—";
 
-const SCIENTIFIC_THRESHOLD = 10 ** (MAX_POSITIONAL_EXPONENT + 1);
 const MIN_SIGNIFICANT_DIGITS = 3;
 const MIN_METER_DECIMALS = 3;
 const MIN_CORRELATION_DECIMALS = 4;
@@ -57,6 +56,13 @@ function formatSignificant(value: number, decimals: number, separator: Separator
     : formatNumber(value, { decimals: MIN_SIGNIFICANT_DIGITS - 1 - exponent, separator });
 }
 
+function formatPlain(value: number, separator: Separator): string {
+  const digits = toTypedText(Math.abs(value));
+  const sign = value < 0 ? MINUS_SIGN : "";
+  const hasExponent = digits.includes("e");
+  return sign + (hasExponent ? formatTypedText : localizeDigits)(digits, separator);
+}
+
 /** Formats `value` in one of the styles that `config/number-styles.ts` defines. */
 export function formatValue(value: number, style: NumberStyle, format: NumberFormat): string {
   if (!Number.isFinite(value)) return NO_VALUE;
@@ -70,7 +76,7 @@ export function formatValue(value: number, style: NumberStyle, format: NumberFor
     case "percent":
       return `${formatValue(value, "significant", format)}%`;
     case "plain":
-      return formatTypedText(toTypedText(value), separator);
+      return formatPlain(value, separator);
     case "plainPercent":
       return `${formatValue(value, "plain", format)}%`;
     case "meters":

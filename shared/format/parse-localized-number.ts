@@ -7,6 +7,17 @@ const MAX_TEXT_LENGTH = 100;
 const CLEAN_NUMBER = { period: /^-?\d+(?:\.\d+)?$/, comma: /^-?\d+(?:,\d+)?$/ } as const;
 const OTHER_SEPARATOR = { period: "comma", comma: "period" } as const;
 
+const PLAIN_CHARACTERS: Readonly<Record<string, string>> = {
+  "\u00a0": " ",
+  "\u2007": " ",
+  "\u2009": " ",
+  "\u202f": " ",
+  "−": "-",
+  "–": "-",
+  "’": "'",
+};
+const TYPOGRAPHIC_CHARACTER = new RegExp(`[${Object.keys(PLAIN_CHARACTERS).join("")}]`, "g");
+
 const CURRENCY_CODES = "USD|EUR|GBP|JPY|CHF|CAD|AUD|NZD|CNY|INR|BRL|MXN|SEK|NOK|DKK|PLN|CZK|ZAR";
 const UNIT = new RegExp(
   `(?:US|CA|AU|NZ|HK|MX|[ACRS])?\\$|[¢£¥\\u20a0-\\u20c0%]|${CURRENCY_CODES}|(?:kr|zł|Kč)$`,
@@ -38,26 +49,31 @@ function createDigitsPattern(decimalMark: string, groupMark: string): RegExp {
 }
 
 const NOTATIONS = {
-  period: { pattern: createDigitsPattern(".", ","), groupMarks: /[, ']/g },
-  comma: { pattern: createDigitsPattern(",", "."), groupMarks: /[. ']/g },
+  period: { pattern: createDigitsPattern(".", ","), groupMark: "," },
+  comma: { pattern: createDigitsPattern(",", "."), groupMark: "." },
 } as const;
 
 function parseDigits(digits: string, separator: Separator): number | null {
-  const { pattern, groupMarks } = NOTATIONS[separator];
-  return pattern.test(digits) ? Number(digits.replace(groupMarks, "").replace(",", ".")) : null;
+  const { pattern, groupMark } = NOTATIONS[separator];
+  if (!pattern.test(digits)) return null;
+  const ungrouped = digits.replaceAll(groupMark, "").replaceAll(" ", "").replaceAll("'", "");
+  return Number(ungrouped.replace(",", "."));
 }
 
+/** A column repeats a few notations, such as "# €" and "-# €", in thousands of cells. */
+const signsByNotation = new Map<string, number>();
+
 function parseSign(prefix: string, suffix: string): number | null {
-  const affixes = `${prefix}#${suffix}`.replace(UNIT, "").replace(/ /g, "");
-  return SIGN_BY_AFFIXES.get(affixes) ?? null;
+  const notation = `${prefix}#${suffix}`;
+  const sign =
+    signsByNotation.get(notation) ??
+    SIGN_BY_AFFIXES.get(notation.replace(UNIT, "").replace(/ /g, ""));
+  if (sign !== undefined) signsByNotation.set(notation, sign);
+  return sign ?? null;
 }
 
 function normalizeCharacters(text: string): string {
-  return text
-    .trim()
-    .replace(/[\u00a0\u2007\u2009\u202f]/g, " ")
-    .replace(/[−–]/g, "-")
-    .replace(/’/g, "'");
+  return text.trim().replace(TYPOGRAPHIC_CHARACTER, (character) => PLAIN_CHARACTERS[character]);
 }
 
 /**

@@ -4,9 +4,10 @@ import { SIGNIFICANT_DIGITS, toDecimal } from "@/shared/math/rounding";
 import { localizeDigits } from "./separators";
 
 /** Values from 1e15 are written with an exponent. */
-export const MAX_POSITIONAL_EXPONENT = 14;
+export const SCIENTIFIC_THRESHOLD = 1e15;
 /** Values below 1e-6 are written with an exponent, unless they have few digits. */
 export const MIN_POSITIONAL_EXPONENT = -6;
+const MIN_POSITIONAL_MAGNITUDE = 1e-6;
 
 /** Converts JavaScript's signs to the app's: "-1.5e-7" to "−1.5e−7", and "1e+15" to "1e15". */
 export function replaceAsciiSigns(text: string): string {
@@ -26,10 +27,14 @@ export function formatTypedText(canonical: string, separator: Separator): string
 
 /** Returns a finite `value` as canonical typed text of at most 15 significant digits. */
 export function toTypedText(value: number): string {
+  // In the usual range JavaScript writes the same digits, several times as fast as BigNumber.
+  const magnitude = Number(Math.abs(value).toPrecision(SIGNIFICANT_DIGITS));
+  if (magnitude >= MIN_POSITIONAL_MAGNITUDE && magnitude < SCIENTIFIC_THRESHOLD) {
+    return value < 0 ? `−${magnitude}` : `${magnitude}`;
+  }
+
   const decimal = toDecimal(value);
-  const exponent = decimal.e ?? 0;
   const hasFewDecimals = (decimal.decimalPlaces() ?? 0) < SIGNIFICANT_DIGITS;
-  const isPositional =
-    exponent <= MAX_POSITIONAL_EXPONENT && (exponent >= MIN_POSITIONAL_EXPONENT || hasFewDecimals);
+  const isPositional = magnitude < SCIENTIFIC_THRESHOLD && hasFewDecimals;
   return replaceAsciiSigns(isPositional ? decimal.toFixed() : decimal.toExponential());
 }

@@ -14,7 +14,7 @@ interface DetectedDelimiter {
 const UNAMBIGUOUS_DELIMITERS = ["\t", ";", "|"];
 const SAMPLE_LINE_COUNT = 60;
 
-const QUOTED_CELL = /"[^"]*"/g;
+const QUOTED_CELL = /"[^"\n]*"/g;
 const DIGIT = /\d/;
 const WORD = /[a-df-z]/i;
 const COMMA_GROUPED_NUMBER = /^[^\d,.]*[1-9]\d{0,2}(?:(?:,\d\d)*,\d{3})*(?:\.\d+)?[^\d,]*$|^[^,]*$/;
@@ -113,8 +113,9 @@ export function detectDelimiter(
   // A quoted cell becomes a placeholder, so that the marks inside it do not count. The
   // parentheses keep the placeholder for a number from merging with a neighbor.
   const lines = text
+    .replace(QUOTED_CELL, (cell) => (WORD.test(cell) ? "text" : "(0)"))
     .split("\n")
-    .map((line) => line.replace(QUOTED_CELL, (cell) => (WORD.test(cell) ? "text" : "(0)")).trim());
+    .map((line) => line.trim());
   const digitLines = lines.filter((line) => DIGIT.test(line));
   const sample = digitLines.slice(-SAMPLE_LINE_COUNT);
 
