@@ -13,14 +13,23 @@ export function calculateTimingFactor(periodicRate: number, paymentTiming: Payme
   return paymentTiming === "begin" ? 1 + periodicRate : 1;
 }
 
+/**
+ * Returns N ↦ ((1 + i)^N − 1) / i, the future value of N end-of-period payments of 1. A schedule
+ * evaluates it for every row, so the logarithm is taken once.
+ */
+export function createAnnuityFunction(periodicRate: number): (periodCount: number) => number {
+  if (periodicRate === 0) return (periodCount) => periodCount;
+  const logGrowth = Math.log1p(periodicRate);
+  return (periodCount) => Math.expm1(periodCount * logGrowth) / periodicRate;
+}
+
 /** Returns the future value of N payments of 1: ((1 + i)^N − 1) / i, times the timing factor. */
 export function calculateFutureAnnuityFactor(
   periodicRate: number,
   periodCount: number,
   paymentTiming: PaymentTiming = "end",
 ): number {
-  if (periodicRate === 0) return periodCount;
-  const endFactor = Math.expm1(periodCount * Math.log1p(periodicRate)) / periodicRate;
+  const endFactor = createAnnuityFunction(periodicRate)(periodCount);
   return endFactor * calculateTimingFactor(periodicRate, paymentTiming);
 }
 

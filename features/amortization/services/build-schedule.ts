@@ -29,11 +29,12 @@ export function countTermRows(inputs: ScheduleInputs): number {
 }
 
 /** Returns the extra payment of each period, in the ledger's unit; index 0 is period 1. */
-function listExtraPayments(inputs: ScheduleInputs, rowCount: number, ledger: Ledger): number[] {
+function listExtraPayments(inputs: ScheduleInputs, rowCount: number, ledger: Ledger): Float64Array {
   const { extraPayment = 0, extraStartPeriod = 1, oneOffPayments = [] } = inputs;
-  const extras = new Array<number>(rowCount)
-    .fill(0)
-    .fill(ledger.toUnits(extraPayment), extraStartPeriod - 1);
+  const extras = new Float64Array(rowCount).fill(
+    ledger.toUnits(extraPayment),
+    extraStartPeriod - 1,
+  );
   for (const { period, amount } of oneOffPayments) {
     if (period <= rowCount) extras[period - 1] += ledger.toUnits(amount);
   }

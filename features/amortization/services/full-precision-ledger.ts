@@ -1,8 +1,4 @@
-import {
-  calculateFutureAnnuityFactor,
-  calculateGrowthFactor,
-  calculatePresentAnnuityFactor,
-} from "@/shared/math/annuity";
+import { calculateGrowthFactor, createAnnuityFunction } from "@/shared/math/annuity";
 import { toDecimal } from "@/shared/math/rounding";
 
 import { calculateLevelPayment, getPeriodicRate, getPeriodicRateFraction } from "./loan-terms";
@@ -19,9 +15,12 @@ function createLevelBalanceFunction(inputs: ScheduleInputs, payment: number): Ba
   const { periodCount, balloon = 0, paymentTiming } = inputs;
   const rate = getPeriodicRate(inputs);
   const balloonPeriod = paymentTiming === "begin" ? periodCount + 1 : periodCount;
+  const getAnnuityFactor = createAnnuityFunction(rate);
+  const getPaymentsValue: BalanceFunction = (period) =>
+    -payment * getAnnuityFactor(period - periodCount);
+  if (balloon === 0) return getPaymentsValue;
   return (period) =>
-    payment * calculatePresentAnnuityFactor(rate, periodCount - period) +
-    balloon * calculateGrowthFactor(rate, period - balloonPeriod);
+    getPaymentsValue(period) + balloon * calculateGrowthFactor(rate, period - balloonPeriod);
 }
 
 /**
@@ -37,9 +36,9 @@ function createGivenBalanceFunction(inputs: ScheduleInputs, payment: number): Ba
   const firstPrincipal =
     toDecimal(payment).times(denominator).minus(financed.times(numerator)).toNumber() /
     denominator.toNumber();
+  const getAnnuityFactor = createAnnuityFunction(rate);
   return (period) =>
-    financedAmount -
-    firstPrincipal * calculateFutureAnnuityFactor(rate, period - advancePaymentCount);
+    financedAmount - firstPrincipal * getAnnuityFactor(period - advancePaymentCount);
 }
 
 /**

@@ -59,7 +59,7 @@ export function getLoanFieldError(name: LoanFieldName, value: FieldValue): strin
   return "error" in evaluation ? evaluation.error : undefined;
 }
 
-export function amortizeDraft({ fields, options }: LoanDraft): Amortization | AmortizationFailure {
+function calculateOutcome({ fields, options }: LoanDraft): Amortization | AmortizationFailure {
   for (const name of LOAN_FIELD_NAMES) {
     const error = getLoanFieldError(name, fields[name]);
     if (error !== undefined) return { cause: [`${LOAN_FIELDS[name].label}: ${error}.`] };
@@ -72,4 +72,13 @@ export function amortizeDraft({ fields, options }: LoanDraft): Amortization | Am
     payment: toFieldNumber(fields.payment),
     balloon: toFieldNumber(fields.balloon) ?? 0,
   });
+}
+
+const outcomesByDraft = new WeakMap<LoanDraft, Amortization | AmortizationFailure>();
+
+/** Memoized, so that History, the result card and the schedule share one calculation. */
+export function amortizeDraft(draft: LoanDraft): Amortization | AmortizationFailure {
+  const outcome = outcomesByDraft.get(draft) ?? calculateOutcome(draft);
+  outcomesByDraft.set(draft, outcome);
+  return outcome;
 }
