@@ -38,7 +38,8 @@ const history = createPersistedList({
   name: "history",
   label: "History",
   version: 1,
-  schema: entrySchema,
+  // Launch validates up to 1,000 entries.
+  schema: z.compile(entrySchema),
 });
 
 export const historyCollection = history.collection;

@@ -13,15 +13,18 @@ function createValueSchema(column: ColumnKey): z.ZodOptional<z.ZodNumber> {
 
 export const dataSetKindSchema = z.enum(["one", "two"]);
 
-export const dataRowsSchema = z
-  .array(
-    z.object({
-      x: createValueSchema("x"),
-      y: createValueSchema("y"),
-      freq: createValueSchema("freq"),
-    }),
-  )
-  .max(MAX_DATA_POINTS);
+/** Compiled, since it validates up to 15,000 values at a time. */
+export const dataRowsSchema = z.compile(
+  z
+    .array(
+      z.object({
+        x: createValueSchema("x"),
+        y: createValueSchema("y"),
+        freq: createValueSchema("freq"),
+      }),
+    )
+    .max(MAX_DATA_POINTS),
+);
 
 export const dataSetSchema = z.object({
   kind: dataSetKindSchema,
