@@ -3,8 +3,11 @@ import type { Separator } from "@/config/settings-types";
 /** Longer text is refused before any pattern runs on it. */
 const MAX_TEXT_LENGTH = 100;
 
-/** No sign but "-", no grouping: the usual cell of an imported table. */
-const CLEAN_NUMBER = { period: /^-?\d+(?:\.\d+)?$/, comma: /^-?\d+(?:,\d+)?$/ } as const;
+/** No sign but "-", and no grouping but the separator's own: the usual cell of an imported table. */
+const CLEAN_NUMBER = {
+  period: /^-?(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d+)?$/,
+  comma: /^-?(?:\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d+)?$/,
+} as const;
 const OTHER_SEPARATOR = { period: "comma", comma: "period" } as const;
 
 const PLAIN_CHARACTERS: Readonly<Record<string, string>> = {
@@ -48,16 +51,22 @@ function createDigitsPattern(decimalMark: string, groupMark: string): RegExp {
   return new RegExp(`^(?:${ungrouped}|(?:${groupings.join("|")})${fraction})$`);
 }
 
-const NOTATIONS = {
-  period: { pattern: createDigitsPattern(".", ","), groupMark: "," },
-  comma: { pattern: createDigitsPattern(",", "."), groupMark: "." },
+const DIGITS_PATTERNS = {
+  period: createDigitsPattern(".", ","),
+  comma: createDigitsPattern(",", "."),
 } as const;
 
+function convertDigits(digits: string, separator: Separator): number {
+  return Number(
+    separator === "period"
+      ? digits.replaceAll(",", "")
+      : digits.replaceAll(".", "").replace(",", "."),
+  );
+}
+
 function parseDigits(digits: string, separator: Separator): number | null {
-  const { pattern, groupMark } = NOTATIONS[separator];
-  if (!pattern.test(digits)) return null;
-  const ungrouped = digits.replaceAll(groupMark, "").replaceAll(" ", "").replaceAll("'", "");
-  return Number(ungrouped.replace(",", "."));
+  if (!DIGITS_PATTERNS[separator].test(digits)) return null;
+  return convertDigits(digits.replaceAll(" ", "").replaceAll("'", ""), separator);
 }
 
 /** A column repeats a few notations, such as "# €" and "-# €", in thousands of cells. */
@@ -83,9 +92,7 @@ function normalizeCharacters(text: string): string {
  */
 export function parseLocalizedNumber(text: string, separator: Separator): number | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  if (CLEAN_NUMBER[separator].test(text)) {
-    return Number(separator === "comma" ? text.replace(",", ".") : text) || 0;
-  }
+  if (CLEAN_NUMBER[separator].test(text)) return convertDigits(text, separator) || 0;
 
   const parts = NUMBER_PARTS.exec(normalizeCharacters(text));
   if (parts === null) return null;
