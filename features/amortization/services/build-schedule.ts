@@ -59,7 +59,9 @@ export function buildSchedule(inputs: ScheduleInputs): Schedule {
   const { unitsPerAmount } = ledger;
   const extras = listExtraPayments(inputs, termRowCount, ledger);
   const loanAmount = ledger.toUnits(inputs.loanAmount);
-  const rows: ScheduleRow[] = [];
+  // Hermes fills an array of known length faster than it appends.
+  const rows = new Array<ScheduleRow>(termRowCount);
+  let rowCount = 0;
   let balance = loanAmount;
   let totalInterest = 0;
 
@@ -71,16 +73,18 @@ export function buildSchedule(inputs: ScheduleInputs): Schedule {
     const nextBalance = ledger.applyPayment(period, payment - interest, extra);
     const isLast = period === termRowCount || nextBalance <= 0;
 
-    rows.push({
+    rows[rowCount] = {
       period,
       payment: (isLast ? balance + interest : payment) / unitsPerAmount,
       interest: interest / unitsPerAmount,
       principal: (isLast ? balance : payment - interest) / unitsPerAmount,
       balance: isLast ? 0 : nextBalance / unitsPerAmount,
-    });
+    };
+    rowCount += 1;
     totalInterest += interest;
     balance = isLast ? 0 : nextBalance;
   }
+  rows.length = rowCount;
 
   return {
     payment: ledger.payment / unitsPerAmount,
