@@ -8,6 +8,7 @@ import { readPointPositions } from "./support/scatter-geometry";
 import { createLineTable, enterPairs, importTable, openStats } from "./support/statistics-actions";
 import {
   enterNumber,
+  enterText,
   getControl,
   getField,
   getFigure,
@@ -149,6 +150,22 @@ describe("history", () => {
     await tap("Results");
 
     expect(getHistoryEntries()).toHaveLength(2);
+  });
+
+  test("equal points under two names share one payload", async () => {
+    await openStats();
+    await importTable(createLineTable(100));
+    await tap("Results", "Back", "Data sets", "New set", "Replace");
+    await importTable(createLineTable(100));
+    await tap("Save set");
+    await enterText("Name", "Line");
+
+    await tap("Save", "Results");
+
+    const [namedEntry, unnamedEntry] = getHistoryEntries();
+    expect(namedEntry.summary).toMatch(/ · Line$/);
+    expect(namedEntry.inputs).toHaveProperty("payloadId");
+    expect(namedEntry.inputs).toEqual(unnamedEntry.inputs);
   });
 
   test("an entry reloads its points after the set was discarded and the app restarted", async () => {

@@ -59,11 +59,14 @@ export function startNewSet(): void {
 }
 
 /** Loads the points of a history entry or an example. */
-export async function loadInputs({ kind, points, name }: StatisticsInputs): Promise<void> {
+export async function loadInputs(
+  { kind, points }: StatisticsInputs,
+  name: string | null = null,
+): Promise<void> {
   await loadWorkingSet();
   const dataSet = createDataSet(kind, points);
   if (isSameDataSet(dataSet, getWorkingSet())) return;
-  replaceWorkingSet({ ...dataSet, name: name ?? null });
+  replaceWorkingSet({ ...dataSet, name });
 }
 
 export async function openSavedSet(savedSet: SavedSet): Promise<void> {
@@ -119,7 +122,8 @@ export function showResults(route: "StatisticsResults" | "StatisticsPlot"): void
     const { kind, name } = workingSet;
     recordCalculation({
       tool: kind === "one" ? "stats1" : "stats2",
-      inputs: { kind, points, name: name ?? undefined },
+      // Without the name, equal points share one payload.
+      inputs: { kind, points },
       result,
       summaryParts: [...describeHistorySummary(analysis), ...(name === null ? [] : [" · ", name])],
     });

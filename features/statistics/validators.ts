@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_DATA_POINTS, MAX_SAVED_NAME_LENGTH } from "@/config/limits";
+import { MAX_DATA_POINTS } from "@/config/limits";
 
 import { type ColumnKey, getValueError } from "./services/data-point";
 
@@ -36,7 +36,6 @@ export const dataSetSchema = z.object({
 export const statisticsInputsSchema = z.object({
   kind: dataSetKindSchema,
   points: dataRowsSchema,
-  name: z.string().max(MAX_SAVED_NAME_LENGTH).optional(),
 });
 
 export type StatisticsInputs = z.infer<typeof statisticsInputsSchema>;
