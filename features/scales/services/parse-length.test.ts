@@ -84,6 +84,9 @@ test.each([
   ["3−4", "A length can’t be negative"],
   ["40-5", `A hyphen joins parts, as in 12'-6". To subtract, use the − key`],
   [`12'6" - 3'`, `A hyphen joins parts, as in 12'-6". To subtract, use the − key`],
+  [`10 1/2" - 1/4"`, `A hyphen joins parts, as in 12'-6". To subtract, use the − key`],
+  [`12.5'6"`, `This isn’t a length. Try 40, 3 5/8 or 12'6"`],
+  ["1m1000mm", "The second part is too large. To add, use the + key"],
   ["1/0", "A fraction can’t divide by zero"],
   ["12 yd", `This isn’t a length. Try 40, 3 5/8 or 12'6"`],
   ["1".repeat(121), "Use at most 120 characters"],
@@ -91,12 +94,25 @@ test.each([
   expect(evaluateLengthText(text, "in")).toEqual({ error });
 });
 
-test.each(["3 5", "3 5/", "3 5/1", "5/", `6"1`])("%s is an unfinished fraction", (text) => {
-  expect(evaluateLengthText(text, "in")).toEqual({
-    error: "Finish the fraction, as in 3 5/8",
-    isIncomplete: true,
+test("12 inches cannot follow feet", () => {
+  expect(evaluateLengthText(`3'12"`, "ft")).toMatchObject({
+    error: "After feet, use under 12 inches",
   });
 });
+
+test("inches after feet are not read as grouped thousands", () => {
+  expect(parseLength(`12'-6.125"`, { defaultUnit: "ft", separator: "comma" })).toBeNull();
+});
+
+test.each(["3 5", "3 5/", "3 5/1", "5/", `6"1`, `6"3/1`])(
+  "%s is an unfinished fraction",
+  (text) => {
+    expect(evaluateLengthText(text, "in")).toEqual({
+      error: "Finish the fraction, as in 3 5/8",
+      isIncomplete: true,
+    });
+  },
+);
 
 test.each([
   [`12'6 1/2"+3'4"`, "period", `12'-6 1/2" + 3'-4"`],

@@ -33,6 +33,15 @@ const HYPHEN_AS_MINUS: LengthError = {
   error: `A hyphen joins parts, as in 12'-6". To subtract, use the − key`,
 };
 
+// 12'15 is on the way to 12'-15/16".
+const TOO_MANY_INCHES: LengthError = {
+  error: "After feet, use under 12 inches",
+  isIncomplete: true,
+};
+const METRIC_PART_TOO_LARGE: LengthError = {
+  error: "The second part is too large. To add, use the + key",
+};
+
 const UNIT_PATTERNS: readonly (readonly [LengthUnit, RegExp])[] = [
   ["ft", /^(?:'|ft\.?|foot|feet)$/],
   ["in", /^(?:"|in\.?|inch|inches)$/],
@@ -59,9 +68,10 @@ function parsePart(match: RegExpExecArray): LengthPart | LengthError {
   return { quantity: Number(whole ?? 0) + fraction, unit, isBareFraction: !whole };
 }
 
-/** Returns the unit of a part after the first, or null where it cannot follow `previousUnit`. */
-function resolveLaterUnit(part: LengthPart, previousUnit: LengthUnit | null): LengthUnit | null {
-  if (previousUnit === null) return null;
+/** Returns the unit of a part after the first, or null where it cannot follow `previousPart`. */
+function resolveLaterUnit(part: LengthPart, previousPart: LengthPart): LengthUnit | null {
+  const previousUnit = previousPart.unit;
+  if (previousUnit === null || !Number.isInteger(previousPart.quantity)) return null;
   if (part.unit === null && previousUnit === "ft") return "in";
   // 6" 1/2 is the order of keys on construction calculators.
   if (previousUnit === "in")
@@ -79,6 +89,12 @@ function diagnoseTerm(term: string): LengthError {
   return /\d ?- ?\d[\d.]*$|" ?-/.test(term) ? HYPHEN_AS_MINUS : UNREADABLE;
 }
 
+/** Returns the error for a part that amounts to one `previousUnit` or more. */
+function diagnoseOversizedPart(previousUnit: LengthUnit): LengthError {
+  if (previousUnit === "ft") return TOO_MANY_INCHES;
+  return previousUnit === "in" ? UNFINISHED_FRACTION : METRIC_PART_TOO_LARGE;
+}
+
 /** Returns one length of a sum, such as `12'-6 1/2"`, in micrometers. */
 function evaluateTerm(term: string, defaultUnit: LengthUnit): number | LengthError {
   let micrometers = 0;
@@ -89,12 +105,14 @@ function evaluateTerm(term: string, defaultUnit: LengthUnit): number | LengthErr
     if (match === null) return diagnoseTerm(term);
     const part = parsePart(match);
     if ("error" in part) return part;
-    const unit = previousPart
-      ? resolveLaterUnit(part, previousPart.unit)
-      : (part.unit ?? defaultUnit);
+    const unit = previousPart ? resolveLaterUnit(part, previousPart) : (part.unit ?? defaultUnit);
     if (unit === null) return diagnoseTerm(term);
 
-    micrometers += part.quantity * MICROMETERS_PER_UNIT[unit];
+    const partMicrometers = part.quantity * MICROMETERS_PER_UNIT[unit];
+    if (previousPart?.unit && partMicrometers >= MICROMETERS_PER_UNIT[previousPart.unit]) {
+      return diagnoseOversizedPart(previousPart.unit);
+    }
+    micrometers += partMicrometers;
     previousPart = part;
     remainingText = remainingText.slice(match[0].length);
   } while (remainingText !== "");
