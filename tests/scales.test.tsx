@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { addCustomScale } from "@/features/scales/store";
 import { getHistoryEntries } from "@/stores/history-store";
 
 import { renderApp, restartApp } from "./support/render-app";
@@ -273,6 +274,15 @@ describe("custom scales", () => {
     expect(getControl("Site 1:250")).toBeChecked();
   });
 
+  test("reusing the name of a deleted scale withdraws its Undo", async () => {
+    await openSiteScale();
+    await tap("Scale", "Delete Site 1:250");
+
+    await createSiteScale();
+
+    expect(screen.queryByLabelText("Undo")).toBeNull();
+  });
+
   test("a History entry reloads with the values of a scale that was edited since", async () => {
     await openSiteScale();
     await enterNumber("Drawing length", "10 Done");
@@ -297,6 +307,86 @@ describe("custom scales", () => {
     expect(getControl("Scale")).toHaveAccessibilityValue({
       text: "1:250, From History · Site 1:250",
     });
+  });
+});
+
+describe("a series of measurements", () => {
+  test("Next saves each length and clears the field", async () => {
+    await openScales();
+
+    await enterNumber("Drawing length", "40 Next 25 Next");
+
+    expect(listSummaries()).toEqual(["1.250 m · 25 mm at 1:50", "2.000 m · 40 mm at 1:50"]);
+    expect(getField("Drawing length")).toHaveDisplayValue("");
+  });
+
+  test("Next keeps a length that has no result", async () => {
+    await openScales();
+
+    await enterNumber("Drawing length", "40 − 50 Next");
+
+    expect(getField("Drawing length")).toHaveDisplayValue("40 − 50");
+  });
+
+  test("the lengths and areas of a reduced print are listed together", async () => {
+    await openScales();
+    await tap("Find scale", "Try 47 mm for 5 m", "Save as custom scale");
+    await enterNumber("Drawing length", "94 Next 23.5 Done");
+
+    await tap("Area");
+    await enterNumber("Width", "47 Next 94 Done");
+
+    expect(getFigure("94 mm")).toHaveTextContent("10.000 m");
+    expect(getFigure("23.5 mm")).toHaveTextContent("2.500 m");
+    expect(getFigure("47 mm × 94 mm")).toHaveTextContent("50.00 m²");
+  });
+
+  test("a length at another scale is not listed", async () => {
+    await openScales();
+    await enterNumber("Drawing length", "40 Next Done");
+
+    await tap("Scale", "1:100");
+
+    expect(screen.queryByText("Recent at this scale")).toBeNull();
+  });
+});
+
+describe("200 custom scales", () => {
+  async function openLongPicker() {
+    await openScales();
+    act(() => {
+      for (let ratio = 1; ratio <= 200; ratio += 1) {
+        addCustomScale({ name: `Plan ${ratio}`, kind: "ratio", ratio });
+      }
+    });
+    await tap("Scale");
+  }
+
+  function listScaleNames(): string[] {
+    return screen.queryAllByLabelText(/^Plan \d+$/).map(({ props }) => props.accessibilityLabel);
+  }
+
+  test("the picker opens with the newest 20", async () => {
+    await openLongPicker();
+
+    expect(listScaleNames()).toHaveLength(20);
+    expect(listScaleNames()[0]).toBe("Plan 200");
+  });
+
+  test("Show more adds 20", async () => {
+    await openLongPicker();
+
+    await tap("Show more");
+
+    expect(listScaleNames()).toHaveLength(40);
+  });
+
+  test("a search matches names regardless of case", async () => {
+    await openLongPicker();
+
+    await enterText("Search custom scales", "PLAN 20");
+
+    expect(listScaleNames()).toEqual(["Plan 200", "Plan 20"]);
   });
 });
 

@@ -2,6 +2,7 @@ import { closeNumberPad, useNumberPadStore } from "@/shared/forms/number-pad-sto
 import { recordCalculation } from "@/shared/history/record-calculation";
 
 import { applyInputs, getDraftInputs, swapDirection } from "./services/edit-draft";
+import { evaluateLengthFields } from "./services/evaluate-fields";
 import { summarizeCalculation } from "./services/summarize-calculation";
 import { scalesDraftStore, selectScale } from "./store";
 import type { ScaleInputs, ScalesDraft, ScaleSnapshot } from "./validators";
@@ -10,9 +11,8 @@ type Mode = ScalesDraft["mode"];
 
 let hasUnrecordedEdit = false;
 
-/** Saves an edited calculation to History, unless the pad is open and entry may continue. */
-export function recordFinishedEntry(): void {
-  if (!hasUnrecordedEdit || useNumberPadStore.getState().activeFieldId !== null) return;
+function recordEdit(): void {
+  if (!hasUnrecordedEdit) return;
   hasUnrecordedEdit = false;
 
   const inputs = getDraftInputs(scalesDraftStore.getValue());
@@ -20,10 +20,23 @@ export function recordFinishedEntry(): void {
   if (summary !== null) recordCalculation({ tool: "scale", inputs, ...summary });
 }
 
+/** Saves an edited calculation to History, unless the pad is open and entry may continue. */
+export function recordFinishedEntry(): void {
+  if (useNumberPadStore.getState().activeFieldId === null) recordEdit();
+}
+
 export function editFields<M extends Mode>(mode: M, fields: Partial<ScalesDraft[M]>): void {
   scalesDraftStore.setValue((draft) => ({ ...draft, [mode]: { ...draft[mode], ...fields } }));
   hasUnrecordedEdit = true;
   recordFinishedEntry();
+}
+
+/** Saves the length to History and clears its field. Without a result, it ends entry instead. */
+export function startNextLength(): void {
+  const { length, scale } = scalesDraftStore.getValue();
+  if (evaluateLengthFields(length, scale).result === null) return closeNumberPad();
+  recordEdit();
+  editFields("length", { length: "" });
 }
 
 export function changeScale(scale: ScaleSnapshot): void {

@@ -6,6 +6,13 @@ const CUSTOM_SCALES = [
   { name: "Waterworks masterplan, sheet 2", kind: "ratio", ratio: 123456.789 },
 ].map((scale, index) => ({ ...scale, id: `scale-${index}`, createdAt: "2027-01-10T09:30:00Z" }));
 
+const MANY_SCALES = Array.from({ length: 200 }, (_, index) => ({
+  ...CUSTOM_SCALES[0],
+  id: `scale-${index}`,
+  name: `Block ${index + 1} floor plan`,
+  ratio: 60 + index,
+}));
+
 export const scenarios: Scenario[] = [
   {
     name: "scales-length",
@@ -54,7 +61,13 @@ export const scenarios: Scenario[] = [
       await app.enterNumber("Measured length", "47 Done");
       await app.capture("7-find-reduced");
       await app.tap("Save as custom scale");
-      await app.capture("8-find-saved");
+      await app.enterNumber("Drawing length", "94 Next 23.5 Next 61 Next 112 Next 38");
+      await app.capture("8-series");
+      await app.pressKeys("Done");
+      await app.tap("Area");
+      await app.enterNumber("Width", "94 Next 61 Done");
+      await app.scrollBy(2000);
+      await app.capture("9-recent");
     },
   },
   {
@@ -79,6 +92,20 @@ export const scenarios: Scenario[] = [
       await app.pressKeys("Done");
       await app.tap("Save", "Scale", "Delete Site 1:250");
       await app.capture("7-deleted");
+    },
+  },
+  {
+    name: "scales-many",
+    documents: { "custom-scales": MANY_SCALES },
+    async run(app) {
+      await app.tap("Scales", "Scale");
+      await app.capture("1-picker");
+      await app.tap("Show more");
+      await app.capture("2-more");
+      await app.enterText("Search custom scales", "block 20");
+      await app.capture("3-search");
+      await app.enterText("Search custom scales", "roof");
+      await app.capture("4-no-match");
     },
   },
   {

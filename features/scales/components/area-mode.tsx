@@ -45,7 +45,7 @@ export function AreaFields(): ReactElement {
       unit={unit}
       onUnitChange={changeUnit}
     >
-      <Row alignItems="flex-start" gap="$md">
+      <Row alignItems="flex-start" gap="$lg" marginTop="$md">
         <Column flex={1}>
           <SideLabel text="Width" fieldId={WIDTH_ID} />
           <LengthInput
@@ -59,7 +59,7 @@ export function AreaFields(): ReactElement {
             onEndEntry={recordFinishedEntry}
           />
         </Column>
-        <Column width={1} alignSelf="stretch" marginVertical="$sm" backgroundColor="$outline" />
+        <Column width={1} alignSelf="stretch" marginBottom="$sm" backgroundColor="$outline" />
         <Column flex={1}>
           <SideLabel text="Height" fieldId={HEIGHT_ID} />
           <LengthInput
@@ -106,6 +106,7 @@ export function AreaResults(): ReactElement {
       <ScaleResult
         label="Real area"
         figures={result && describeArea(result, scale)}
+        hasSecondSystem
         errors={errors}
         instructions="Enter a width and a height from the drawing."
         example={width === "" && height === "" ? example : null}

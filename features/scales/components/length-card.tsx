@@ -32,11 +32,11 @@ export function LengthCard<Unit extends LengthUnit>(props: LengthCardProps<Unit>
   return (
     <Card
       paddingHorizontal="$lg"
-      paddingTop="$sm"
-      paddingBottom="$xs"
+      paddingTop="$md"
+      paddingBottom="$sm"
       borderColor={isActive ? "$primary" : "$outline"}
     >
-      <Row columnGap="$sm" flexWrap="wrap" justifyContent="space-between" marginRight={-8}>
+      <Row columnGap="$sm" flexWrap="wrap" justifyContent="space-between" marginRight={-4}>
         <Text variant="overline" color="$textSecondary" role="heading">
           {title}
         </Text>

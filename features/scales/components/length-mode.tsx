@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 
 import { RADII, SPACING } from "@/config/design-tokens";
-import { editFields, recordFinishedEntry, swapLength } from "@/features/scales/draft-actions";
+import {
+  editFields,
+  recordFinishedEntry,
+  startNextLength,
+  swapLength,
+} from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
 import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
 import { describeConversion, describeScaleBar } from "@/features/scales/services/describe-results";
@@ -61,6 +66,7 @@ export function LengthFields(): ReactElement {
             unit={unit}
             error={errors.length}
             onChange={(text) => editFields("length", { length: text })}
+            onNext={startNextLength}
             onEndEntry={recordFinishedEntry}
           />
         </Column>
@@ -113,6 +119,7 @@ export function LengthResults(): ReactElement {
       <ScaleResult
         label={isReal ? "Drawing length" : "Real length"}
         figures={result && describeConversion(result, unit, scale)}
+        hasSecondSystem
         errors={errors}
         instructions={isReal ? "Enter a real length." : "Enter a length from the drawing."}
         example={length === "" ? { label: example.label, onPress: enterExample } : null}

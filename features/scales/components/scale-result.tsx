@@ -3,15 +3,19 @@ import type { ReactElement } from "react";
 import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
 import type { ResultFigure } from "@/features/scales/services/describe-results";
 import type { LengthError } from "@/features/scales/services/parse-length";
+import { Figure } from "@/shared/components/figure";
 import { ResultCard } from "@/shared/components/result-card";
 import { NO_VALUE } from "@/shared/format/format-number";
 
-const MIN_HEIGHT = 152;
+/** The height with two figures, so that an unfinished length does not move the cards under it. */
+const MIN_HEIGHT = 120;
 
 interface ScaleResultProps {
   readonly label: string;
   /** The main figure, then the others; null while there is no result. */
   readonly figures: readonly ResultFigure[] | null;
+  /** Whether the second figure is the main one in the other unit system. It is then shown larger. */
+  readonly hasSecondSystem?: boolean;
   readonly message?: string;
   readonly errors: Readonly<Record<string, LengthError | undefined>>;
   readonly instructions: string;
@@ -21,12 +25,12 @@ interface ScaleResultProps {
 
 /** The result card of every mode. */
 export function ScaleResult(props: ScaleResultProps): ReactElement {
-  const { label, figures, example } = props;
+  const { label, figures, hasSecondSystem, example } = props;
   const formatParts = useFormatParts();
 
   if (figures === null) {
     const error = Object.values(props.errors).find(Boolean);
-    const advice = error?.isIncomplete ? `${error.error}.` : "Correct the length above.";
+    const advice = error?.isIncomplete ? `${error.error}.` : "Correct the marked length.";
     return (
       <ResultCard
         minHeight={MIN_HEIGHT}
@@ -37,7 +41,7 @@ export function ScaleResult(props: ScaleResultProps): ReactElement {
     );
   }
 
-  const [mainFigure, ...details] = figures.map(({ parts, ...figure }) => ({
+  const [mainFigure, ...otherFigures] = figures.map(({ parts, ...figure }) => ({
     ...figure,
     text: formatParts(parts),
   }));
@@ -46,7 +50,11 @@ export function ScaleResult(props: ScaleResultProps): ReactElement {
       minHeight={MIN_HEIGHT}
       figures={[{ ...mainFigure, label }]}
       message={props.message}
-      details={details}
-    />
+      details={hasSecondSystem ? otherFigures.slice(1) : otherFigures}
+    >
+      {hasSecondSystem && (
+        <Figure {...otherFigures[0]} variant="secondaryFigure" color="resultTextSecondary" />
+      )}
+    </ResultCard>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 
 import { useDraft } from "@/features/scales/hooks/use-draft";
-import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
-import { describeRatio, describeScale } from "@/features/scales/services/describe-scale";
-import { calculateScaleRatio } from "@/features/scales/services/scale-definition";
+import { useScaleOption } from "@/features/scales/hooks/use-scale-option";
 import { findScaleGroup } from "@/features/scales/services/scale-snapshot";
 import { customScalesStore } from "@/features/scales/store";
 import { Card } from "@/shared/components/card";
@@ -14,13 +12,10 @@ import { Touchable } from "@/shared/components/touchable";
 
 /** Shows the selected scale, and opens the picker. */
 export function ScaleSelector({ onPress }: { readonly onPress: () => void }): ReactElement {
-  const formatParts = useFormatParts();
   const scale = useDraft((draft) => draft.scale);
   const group = customScalesStore.useStore(({ value }) => findScaleGroup(scale, value));
-  const ratioText =
-    scale.kind === "unitPair" && formatParts(describeRatio(calculateScaleRatio(scale)));
+  const { scaleText, ratioText } = useScaleOption(scale);
   const caption = [group ?? "From History", scale.name ?? ratioText].filter(Boolean).join(" · ");
-  const scaleText = formatParts(describeScale(scale));
 
   return (
     <Card>

@@ -5,7 +5,8 @@ import { CustomScaleSheet } from "@/features/scales/components/custom-scale-shee
 import { FindFields, FindResults } from "@/features/scales/components/find-mode";
 import { LengthFields, LengthResults } from "@/features/scales/components/length-mode";
 import { ModeControl } from "@/features/scales/components/mode-control";
-import { ScalePicker } from "@/features/scales/components/scale-picker";
+import { RecentMeasurements } from "@/features/scales/components/recent-measurements";
+import { NewScaleButton, ScalePicker } from "@/features/scales/components/scale-picker";
 import { ScaleSelector } from "@/features/scales/components/scale-selector";
 import { changeScale, loadInputs } from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
@@ -30,6 +31,7 @@ export function ScalesScreen(): ReactElement {
   useInitialInputs(scaleInputsSchema, loadInputs);
 
   const { Fields, Results } = MODE_COMPONENTS[mode];
+  const usesScale = mode !== "find";
   const closeSheet = (): void => setOpenSheet(null);
   const openForm = (scale?: CustomScale): void => setOpenSheet({ kind: "form", scale });
   const picker = (
@@ -49,11 +51,19 @@ export function ScalesScreen(): ReactElement {
       helpTool="scale"
       actions={[{ icon: "plus", label: "New custom scale", onPress: openForm }]}
     >
-      <ScrollContent details={<Results />}>
+      <ScrollContent
+        details={
+          <>
+            <Results />
+            {usesScale && <RecentMeasurements />}
+            {usesScale && !isWideLayout && <NewScaleButton onPress={openForm} />}
+          </>
+        }
+      >
         <ModeControl />
-        {mode !== "find" && <ScaleSelector onPress={() => setOpenSheet({ kind: "picker" })} />}
+        {usesScale && <ScaleSelector onPress={() => setOpenSheet({ kind: "picker" })} />}
         <Fields />
-        {isWideLayout && mode !== "find" && picker}
+        {usesScale && isWideLayout && picker}
       </ScrollContent>
       <Sheet isOpen={openSheet?.kind === "picker"} title="Choose a scale" onClose={closeSheet}>
         {picker}

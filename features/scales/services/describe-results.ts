@@ -44,24 +44,31 @@ export function describeRealLength(meters: number, scale: ScaleDefinition): Resu
   const imperial = { label: "Feet and inches", value: feet, parts: [formatFeetInches(meters)] };
   if (getScaleSystem(scale) === "metric") return [metric, imperial];
   return isEngineeringScale(scale)
-    ? [imperial, createDecimalFigure("Decimal feet", feet, "ft"), metric]
+    ? [imperial, metric, createDecimalFigure("Decimal feet", feet, "ft")]
     : [imperial, metric];
 }
 
 function describeDrawingLength(millimeters: number, scale: ScaleDefinition): ResultFigure[] {
   const inches = convertUnit(millimeters, "mm", "in");
-  const metric = [
-    createDecimalFigure("Millimetres", millimeters, "mm"),
-    createDecimalFigure("Centimetres", convertUnit(millimeters, "mm", "cm"), "cm"),
-  ];
+  const metric = createDecimalFigure("Millimetres", millimeters, "mm");
+  const centimeters = createDecimalFigure(
+    "Centimetres",
+    convertUnit(millimeters, "mm", "cm"),
+    "cm",
+  );
   const fraction = formatFractionalInches(convertUnit(millimeters, "mm", "m"));
   const imperial = { label: "Inches", value: inches, parts: [fraction] };
   return getScaleSystem(scale) === "metric"
-    ? [...metric, imperial]
-    : [imperial, createDecimalFigure("Decimal inches", inches, "in", "meters"), ...metric];
+    ? [metric, imperial, centimeters]
+    : [
+        imperial,
+        metric,
+        createDecimalFigure("Decimal inches", inches, "in", "meters"),
+        centimeters,
+      ];
 }
 
-/** Returns the side of `conversion` that was not entered in `inputUnit`, the main figure first. */
+/** Returns the side of `conversion` that was not entered in `inputUnit`, in both systems. */
 export function describeConversion(
   conversion: Conversion,
   inputUnit: LengthUnit,

@@ -37,6 +37,12 @@ test("an inch ruler has fractions", () => {
   expect(listLabels(data, LIGHT_COLORS.textSecondary)).toEqual(["0", "1/2", "1", "1 1/2", "2"]);
 });
 
+test("long labels get wider steps", () => {
+  const data = { ...METRIC_DATA, drawingMillimeters: 31_000 };
+
+  expect(listLabels(data, LIGHT_COLORS.textSecondary).join(" ")).toBe("0 10,000 20,000 30,000");
+});
+
 test("the highlight covers 45 of the ruler's 50 mm", () => {
   expect(renderScaleBar(METRIC_DATA, OPTIONS)).toContain(
     `width="270" height="12" fill="${LIGHT_COLORS.accentFill}"`,

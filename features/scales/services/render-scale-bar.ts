@@ -37,6 +37,8 @@ const MINOR_TICK_LENGTH = 5;
 const LABEL_SPACING = 60;
 const LABEL_CAP_HEIGHT = 8;
 const LABEL_GAP = 6;
+/** The last label shifts inwards by half its width, and still needs a gap before it. */
+const MIN_STEP_TO_LABEL_RATIO = 1.7;
 /** The ruler extends past the highlight, so that the end of the highlight is visible. */
 const RULER_LENGTH_FACTOR = 1.02;
 const EMPTY_RULER_LENGTH: Readonly<Record<DrawingUnit, number>> = { mm: 100, cm: 10, in: 4 };
@@ -52,9 +54,17 @@ function countSteps({ width }: ChartOptions): number {
   return Math.max(2, Math.floor(width / LABEL_SPACING));
 }
 
-function createDecimalEdge(extent: number, options: ChartOptions): RulerEdge {
-  const step = tickStep(0, extent, countSteps(options));
+/** Uses fewer than `stepCount` steps where the labels would touch. */
+function createDecimalEdge(
+  extent: number,
+  options: ChartOptions,
+  stepCount = countSteps(options),
+): RulerEdge {
+  const step = tickStep(0, extent, stepCount);
   const labels = formatTickLabels(listMultiples(step, extent), options.numberFormat);
+  const labelWidth = Math.max(...labels.map((label) => measureSvgText(label)));
+  const isCrowded = (options.width * step) / extent < labelWidth * MIN_STEP_TO_LABEL_RATIO;
+  if (isCrowded && stepCount > 2) return createDecimalEdge(extent, options, stepCount - 1);
   return { extent, step, labels, subdivisionCount: step.toExponential().startsWith("2") ? 4 : 5 };
 }
 

@@ -1,60 +1,74 @@
 import type { TextPart } from "@/config/number-styles";
-import type { LengthFields, ScaleInputs, ScaleSnapshot } from "@/features/scales/validators";
+import type { ScaleInputs } from "@/features/scales/validators";
 
-import { describeArea, describeConversion, describeEnteredLength } from "./describe-results";
-import { describeRatio, describeScale } from "./describe-scale";
+import {
+  describeArea,
+  describeConversion,
+  describeEnteredLength,
+  describeFoundScale,
+  type ResultFigure,
+} from "./describe-results";
+import { describeScale } from "./describe-scale";
 import { evaluateAreaFields, evaluateFindFields, evaluateLengthFields } from "./evaluate-fields";
+
+export interface CalculationDescription {
+  readonly result: unknown;
+  readonly mainFigure: ResultFigure;
+  /** The entered lengths, as "40 mm × 60 mm". */
+  readonly inputParts: readonly TextPart[];
+}
 
 interface CalculationSummary {
   readonly result: unknown;
   readonly summaryParts: readonly TextPart[];
 }
 
-function describeScaleClause(scale: ScaleSnapshot): TextPart[] {
-  return [" at ", ...(scale.name ? [scale.name] : describeScale(scale))];
-}
-
-function summarizeLength(fields: LengthFields, scale: ScaleSnapshot): CalculationSummary | null {
-  const { result } = evaluateLengthFields(fields, scale);
-  if (result === null) return null;
-
-  const [mainFigure] = describeConversion(result, fields.unit, scale);
-  const input = describeEnteredLength(fields.length, fields.unit);
-  return {
-    result,
-    summaryParts: [...mainFigure.parts, " · ", ...input, ...describeScaleClause(scale)],
-  };
-}
-
-/** Returns what History stores about `inputs`, or null while they have no result. */
-export function summarizeCalculation(inputs: ScaleInputs): CalculationSummary | null {
+/** Returns null while `inputs` have no result. */
+export function describeCalculation(inputs: ScaleInputs): CalculationDescription | null {
   switch (inputs.mode) {
-    case "length":
-      return summarizeLength(inputs, inputs.scale);
+    case "length": {
+      const { result } = evaluateLengthFields(inputs, inputs.scale);
+      if (result === null) return null;
+      const [mainFigure] = describeConversion(result, inputs.unit, inputs.scale);
+      return { result, mainFigure, inputParts: describeEnteredLength(inputs.length, inputs.unit) };
+    }
     case "area": {
       const { result } = evaluateAreaFields(inputs, inputs.scale);
       if (result === null) return null;
-      const summaryParts = [
-        ...describeArea(result, inputs.scale)[0].parts,
-        " · ",
+      const inputParts = [
         ...describeEnteredLength(inputs.width, inputs.unit),
         " × ",
         ...describeEnteredLength(inputs.height, inputs.unit),
-        ...describeScaleClause(inputs.scale),
       ];
-      return { result, summaryParts };
+      return { result, mainFigure: describeArea(result, inputs.scale)[0], inputParts };
     }
     case "find": {
       const { result } = evaluateFindFields(inputs);
       if (result === null) return null;
-      const summaryParts = [
-        ...describeRatio(result.ratio),
-        " · ",
+      const inputParts = [
         ...describeEnteredLength(inputs.measuredLength, inputs.measuredUnit),
         " measured for ",
         ...describeEnteredLength(inputs.realLength, inputs.realUnit),
       ];
-      return { result, summaryParts };
+      return { result, mainFigure: describeFoundScale(result)[0], inputParts };
     }
   }
+}
+
+function describeScaleClause(inputs: ScaleInputs): TextPart[] {
+  if (inputs.mode === "find") return [];
+  const { scale } = inputs;
+  return [" at ", ...(scale.name ? [scale.name] : describeScale(scale))];
+}
+
+/** Returns what History stores about `inputs`, or null while they have no result. */
+export function summarizeCalculation(inputs: ScaleInputs): CalculationSummary | null {
+  const description = describeCalculation(inputs);
+  if (description === null) return null;
+
+  const { result, mainFigure, inputParts } = description;
+  return {
+    result,
+    summaryParts: [...mainFigure.parts, " · ", ...inputParts, ...describeScaleClause(inputs)],
+  };
 }
