@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 
 import {
   createLineTable,
@@ -7,7 +8,7 @@ import {
   openStats,
   pasteTable,
 } from "./support/statistics-actions";
-import { enterText, getField, getFigure, tap } from "./support/user-actions";
+import { enterNumber, enterText, getField, getFigure, tap } from "./support/user-actions";
 
 test("5,000 pasted rows give their line", async () => {
   await openStats();
@@ -27,6 +28,15 @@ test("the preview shows the last row and what was skipped", async () => {
   expect(
     screen.getByText("Skipped line 1 (title). Skipped line 2 (column names)."),
   ).toBeOnTheScreen();
+});
+
+test("a table that is pasted into a cell opens the preview", async () => {
+  await openStats();
+  await setStringAsync(createLineTable(10));
+
+  await enterNumber("x, row 1", "Paste");
+
+  expect(getFigure("Preview of y, row 10")).toHaveTextContent("28");
 });
 
 test("a file is imported under its name", async () => {

@@ -32,7 +32,7 @@ test("one variable with frequencies gives the weighted summary", async () => {
 
   expect(getFigure("Mean · 4 values")).toHaveTextContent("3.00");
   expect(getFigure("Sample SD s")).toHaveTextContent("2.00");
-  expect(getFigure("Squares Σx²")).toHaveTextContent("48.00");
+  expect(getFigure("Sum of squares Σx²")).toHaveTextContent("48.00");
 });
 
 test("two variables give the summary of y too", async () => {

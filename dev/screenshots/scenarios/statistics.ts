@@ -96,6 +96,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "stats-forecast",
+    async run(app) {
+      await app.setClipboard(
+        "Year\tRevenue\n2021\t$1,250\n2022\t$1,410\n2023\t$1,525\n2024\t$1,760",
+      );
+      await app.tap("Stats");
+      await app.enterNumber("x, row 1", "Paste");
+      await app.capture("1-pasted");
+      await app.tap("Import 4 rows", "Results");
+      await app.enterNumber("If x is", "2026");
+      await app.capture("2-pad");
+      await app.pressKeys("Done");
+      await app.tap("Plot");
+      await app.capture("3-plot");
+      await app.enterNumber("If y is", "5 ÷ 0 Done");
+      await app.capture("4-error");
+    },
+  },
+  {
     name: "stats-widest",
     settings: WIDEST_FORMAT,
     async run(app) {

@@ -16,6 +16,7 @@ import { Touchable } from "@/shared/components/touchable";
 import { formatInputNumber } from "@/shared/forms/field-value";
 import { NumberInput } from "@/shared/forms/number-input";
 import { closeNumberPad, focusField, useNumberPadStore } from "@/shared/forms/number-pad-store";
+import { openScreen } from "@/shared/navigation/open-screen";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { COLUMN_FLEX, ROW_NUMBER_WIDTH, RowNumber } from "./table-columns";
@@ -38,6 +39,11 @@ function focusNextRow(rowIndex: number): void {
   const hasNextRow = rowIndex < getWorkingSet().rows.length && rowIndex + 1 < MAX_DATA_POINTS;
   if (hasNextRow) focusField(getCellId(rowIndex + 1, "x"));
   else closeNumberPad();
+}
+
+function openImportPreview(text: string): void {
+  closeNumberPad();
+  openScreen("StatisticsImport", { text });
 }
 
 function getPlaceholder({ column, isRowMarked, isNewRow }: EditorCellProps): string {
@@ -71,6 +77,7 @@ function EditorCell(props: EditorCellProps): ReactElement {
           hint={isMissing ? "Missing" : undefined}
           placeholder={getPlaceholder(props)}
           color={isInvalid ? "error" : "text"}
+          onPasteTable={openImportPreview}
           onNext={() =>
             nextColumn ? focusField(getCellId(rowIndex, nextColumn)) : focusNextRow(rowIndex)
           }

@@ -51,7 +51,10 @@ function EmptyTableHint(): ReactElement | null {
           tone="tinted"
           onPress={() => openScreen("StatisticsImport")}
         />
-        <Chip label="Try an example" onPress={() => loadInputs(EXAMPLES[kind], EXAMPLES[kind].name)} />
+        <Chip
+          label="Try an example"
+          onPress={() => loadInputs(EXAMPLES[kind], EXAMPLES[kind].name)}
+        />
       </Row>
     </Column>
   );

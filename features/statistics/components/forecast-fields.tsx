@@ -1,6 +1,5 @@
 import { type ReactElement, useId } from "react";
 
-import { MIN_TOUCH_SIZE } from "@/config/design-tokens";
 import { setForecastInput, useForecastStore } from "@/features/statistics/forecast-store";
 import type { Analysis } from "@/features/statistics/services/analyze-data-set";
 import {
@@ -28,13 +27,13 @@ const DIRECTIONS = {
   y: { output: "x", outputSymbol: "x̂" },
 } as const;
 
-/** The input and its answer stand side by side, so that the pad never covers the answer. */
-const HALF_STYLE = {
+/** The frame of an input and of its answer. */
+const BOX_STYLE = {
   flex: 1,
   flexBasis: 0,
-  paddingHorizontal: "$lg",
-  paddingTop: "$md",
-  paddingBottom: "$sm",
+  paddingHorizontal: "$md",
+  borderRadius: 10,
+  borderWidth: 1,
 } as const;
 
 interface ForecastRowProps {
@@ -69,57 +68,47 @@ function ForecastRow({ variable, regression, xSummary }: ForecastRowProps): Reac
   }
   const note = getNote();
 
+  // The input and its answer stand side by side, so that the pad never covers the answer.
   return (
-    <Column>
-      <Row alignItems="stretch">
-        <Column {...HALF_STYLE}>
-          <Text variant="secondary" color="$textSecondary" aria-hidden>
-            If {variable} is
-          </Text>
-          <Row
-            borderBottomWidth={isActive ? 2 : 1}
-            marginBottom={isActive ? 0 : 1}
-            borderColor={isActive ? "$primary" : "$outline"}
-          >
-            <NumberInput
-              id={id}
-              label={`If ${variable} is`}
-              placeholder={`Enter ${variable}`}
-              align="left"
-              hint={error ?? undefined}
-              value={input}
-              onChange={(value) => setForecastInput(variable, value)}
-            />
-          </Row>
-        </Column>
-        <Column {...HALF_STYLE} backgroundColor={point ? "$primaryContainer" : "$surface"}>
-          <Text variant="secondary" color="$textSecondary" textAlign="right" aria-hidden>
-            {label} ({outputSymbol})
-          </Text>
-          <Column minHeight={MIN_TOUCH_SIZE} justifyContent="center">
-            <Figure
-              {...toFigure(
-                { label, value: point?.[output] ?? null, style: "significant" },
-                numberFormat,
-              )}
-              color={point ? "primary" : "textSecondary"}
-              align="right"
-            />
-          </Column>
+    <Column gap="$xs" paddingHorizontal="$lg" paddingVertical="$md">
+      <Row gap="$sm" aria-hidden>
+        <Text variant="secondary" color="$textSecondary" flex={1} flexBasis={0}>
+          If {variable} is
+        </Text>
+        <Text variant="secondary" color="$textSecondary" flex={1} flexBasis={0}>
+          {label} ({outputSymbol})
+        </Text>
+      </Row>
+      <Row gap="$sm" alignItems="stretch">
+        <Row {...BOX_STYLE} borderColor={isActive ? "$primary" : "$outline"}>
+          <NumberInput
+            id={id}
+            label={`If ${variable} is`}
+            placeholder={`Enter ${variable}`}
+            align="left"
+            hint={error ?? undefined}
+            value={input}
+            onChange={(value) => setForecastInput(variable, value)}
+          />
+        </Row>
+        <Column
+          {...BOX_STYLE}
+          justifyContent="center"
+          borderColor="transparent"
+          backgroundColor={point ? "$primaryContainer" : "$background"}
+        >
+          <Figure
+            {...toFigure(
+              { label, value: point?.[output] ?? null, style: "significant" },
+              numberFormat,
+            )}
+            color={point ? "primary" : "textSecondary"}
+          />
         </Column>
       </Row>
-      {error !== null && (
-        <Column paddingHorizontal="$lg">
-          <FieldError message={error} />
-        </Column>
-      )}
+      {error !== null && <FieldError message={error} />}
       {note !== null && (
-        <Text
-          variant="caption"
-          color="$textSecondary"
-          paddingHorizontal="$lg"
-          paddingVertical="$sm"
-        >
+        <Text variant="caption" color="$textSecondary" marginTop="$xs">
           {note}
         </Text>
       )}

@@ -51,7 +51,7 @@ interface ChipRowProps<Value> {
 function ChipRow<Value>({ label, options, value, onChange }: ChipRowProps<Value>): ReactElement {
   return (
     <Row gap="$sm" paddingLeft="$lg" paddingRight="$sm" paddingVertical="$xs">
-      <Text variant="label" color="$primary" minWidth={68}>
+      <Text variant="label" color="$primary" minWidth={72}>
         {label}
       </Text>
       <Row flex={1} flexWrap="wrap" columnGap="$sm">

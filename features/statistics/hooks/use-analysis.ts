@@ -10,6 +10,12 @@ export function useAnalysis(): Analysis {
   return useMemo(() => analyzeDataSet(workingSet), [workingSet]);
 }
 
+/** Lags behind the working set, so that analyzing it never delays a key. */
+export function useDeferredAnalysis(): Analysis {
+  const workingSet = useDeferredValue(useWorkingSet((set) => set));
+  return useMemo(() => analyzeDataSet(workingSet), [workingSet]);
+}
+
 /** Deferred, so that redrawing the plot never delays a key. */
 export function useForecastPoints(analysis: Analysis): readonly Coordinates[] {
   const inputs = useDeferredValue(useForecastStore());

@@ -45,10 +45,10 @@ function toSetName(fileName = ""): string | null {
   );
 }
 
-export function useImport(): ImportState {
+export function useImport(initialText: string): ImportState {
   const { files } = useDevice();
   const separator = useSetting("separator");
-  const [source, setSourceState] = useState<ImportSource>({ text: "" });
+  const [source, setSourceState] = useState<ImportSource>({ text: initialText });
   const [choices, setChoices] = useState<PointTableChoices>({});
   const [isPickingFile, setIsPickingFile] = useState(false);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator, ScrollView } from "react-native";
 
 import { SPACING } from "@/config/design-tokens";
@@ -8,7 +8,7 @@ import { EditorControls, ResultButtons } from "@/features/statistics/components/
 import { EditorTable } from "@/features/statistics/components/editor-table";
 import { loadInputs } from "@/features/statistics/data-set-actions";
 import { openDialog } from "@/features/statistics/dialog-store";
-import { useAnalysis } from "@/features/statistics/hooks/use-analysis";
+import { useDeferredAnalysis } from "@/features/statistics/hooks/use-analysis";
 import { statisticsInputsSchema } from "@/features/statistics/validators";
 import { useIsWorkingSetLoaded, useWorkingSet } from "@/features/statistics/working-set-store";
 import { Card } from "@/shared/components/card";
@@ -23,7 +23,7 @@ import { useColors } from "@/shared/theme/use-colors";
 const PREVIEW_CHART_HEIGHT = 300;
 
 function ChartPreview(): ReactElement {
-  const analysis = useDeferredValue(useAnalysis());
+  const analysis = useDeferredAnalysis();
   if (analysis.points.length > 0)
     return <AnalysisChart analysis={analysis} height={PREVIEW_CHART_HEIGHT} />;
   return (

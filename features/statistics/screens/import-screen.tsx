@@ -1,6 +1,8 @@
+import { type RouteProp, useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { MAX_CONTENT_WIDTH } from "@/config/design-tokens";
+import type { RouteParams } from "@/core/navigation/routes";
 import { ColumnOptions, ReadingOptions } from "@/features/statistics/components/import-options";
 import { ImportPreview } from "@/features/statistics/components/import-preview";
 import { type ImportSource, useImport } from "@/features/statistics/hooks/use-import";
@@ -63,7 +65,8 @@ function SourceField({ source, onChange }: SourceFieldProps): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const numberFormat = useNumberFormat();
-  const { source, choices, result, isPickingFile, ...actions } = useImport();
+  const { params } = useRoute<RouteProp<RouteParams, "StatisticsImport">>();
+  const { source, choices, result, isPickingFile, ...actions } = useImport(params?.text ?? "");
   const table = result !== null && "points" in result ? result : null;
 
   return (

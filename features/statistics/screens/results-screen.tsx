@@ -25,14 +25,10 @@ export function ResultsScreen(): ReactElement {
                 tone="secondary"
                 onPress={() => showResults("StatisticsPlot")}
               />
-            </>
-          }
-          details={
-            <>
               <ForecastFields analysis={analysis} />
-              <AnalysisExportButtons analysis={analysis} />
             </>
           }
+          details={<AnalysisExportButtons analysis={analysis} />}
         >
           <SummaryTable analysis={analysis} />
         </ScrollContent>

@@ -42,7 +42,7 @@ const SUMMARY_LABELS: readonly (readonly [keyof SummaryStatistics, string])[] = 
   ["max", "Maximum"],
   ["range", "Range"],
   ["sum", "Sum"],
-  ["sumOfSquares", "Squares"],
+  ["sumOfSquares", "Sum of squares"],
 ];
 
 export function toTextPart({ value, style }: Omit<Statistic, "label">): TextPart {
