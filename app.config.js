@@ -9,17 +9,20 @@ function createConfig(root) {
     slug: "quoin",
     version,
     platforms: ["ios", "android"],
-    // On iOS, phones stay upright and tablets rotate; Android 16 ignores this on large screens.
-    orientation: "portrait",
+    // Tablets rotate. `infoPlist` keeps iPhones upright, and the root navigator Android phones.
+    orientation: "default",
     userInterfaceStyle: "automatic",
     icon: `${root}/assets/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: "1",
       supportsTablet: true,
+      infoPlist: { UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"] },
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: 1,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${root}/assets/adaptive-foreground.png`,
@@ -34,6 +37,9 @@ function createConfig(root) {
       ],
     },
     plugins: [
+      ["expo-navigation-bar", { enforceContrast: false }],
+      // The app is in English, and a mirrored keypad would be wrong in any language.
+      ["expo-localization", { supportsRTL: false }],
       [
         "expo-audio",
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

@@ -1,4 +1,5 @@
 import { TamaguiProvider } from "@tamagui/core";
+import { NavigationBar } from "expo-navigation-bar";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -50,6 +51,7 @@ function ThemedRoot({ children }: { readonly children: ReactNode }): ReactElemen
   const { applyTheme } = useDevice();
   const preference = useSetting("theme");
   const themeName = useThemeName();
+  const barContentStyle = themeName === "dark" ? "light" : "dark";
   const { background } = useColors();
 
   useEffect(() => applyTheme(preference), [applyTheme, preference]);
@@ -57,7 +59,8 @@ function ThemedRoot({ children }: { readonly children: ReactNode }): ReactElemen
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-      <StatusBar style={themeName === "dark" ? "light" : "dark"} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       <GestureHandlerRootView
         testID="app-root"
         style={{ flex: 1, backgroundColor: background }}

@@ -11,7 +11,7 @@ import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
 
-import { TAB_BAR_HEIGHT } from "./navigation/tab-bar";
+import { useBottomBarHeight } from "./navigation/tab-bar";
 
 const BRIEF_DURATION_MS = 2500;
 /** For a toast that the user must read in full or act on. */
@@ -21,6 +21,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   const isNumberPadOpen = useIsNumberPadOpen();
+  const bottomBarHeight = useBottomBarHeight();
   const isAnySheetOpen = useIsAnySheetOpen();
 
   useEffect(() => {
@@ -33,7 +34,7 @@ export function ToastHost(): ReactElement | null {
 
   if (toast === null) return null;
   const { message, tone, action } = toast;
-  const bottom = isNumberPadOpen ? SPACING.sm : insets.bottom + TAB_BAR_HEIGHT + SPACING.xl;
+  const bottom = SPACING.sm + (isNumberPadOpen ? 0 : bottomBarHeight);
   const position = isAnySheetOpen ? { top: insets.top + SPACING.sm } : { bottom };
 
   return (

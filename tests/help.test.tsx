@@ -14,8 +14,8 @@ describe("the formula library", () => {
 
     await tap("More", "Formula library");
 
-    // By role, because the Calculator and Scales tabs have the same labels as their rows.
-    fireEvent.press(screen.getByRole("button", { name: TOOL_CATALOG[tool].title }));
+    // The first match is the row; the Calculator and Scales tabs have the same labels.
+    fireEvent.press(screen.getAllByRole("button", { name: TOOL_CATALOG[tool].title })[0]);
     await flushUpdates();
 
     expect(screen.getAllByRole("img", { name: /equals/ }).length).toBeGreaterThan(0);

@@ -35,7 +35,7 @@ test("a field suppresses the system keyboard", async () => {
 test("the pad takes the space of the tab bar", async () => {
   await focusPresentValue();
 
-  expect(screen.queryByRole("tab", { name: "Finance" })).toBeNull();
+  expect(screen.queryByTestId("tab-list")).toBeNull();
 });
 
 test("hardware Back closes the pad and keeps the screen", async () => {
@@ -90,6 +90,24 @@ test("two touches that begin before either ends or renders both register", async
   });
 
   expect(getField("Present value")).toHaveDisplayValue("42");
+});
+
+test("a late focus event does not reopen the pad", async () => {
+  await focusPresentValue();
+  await tap("Hide number pad");
+
+  fireEvent(getField("Present value"), "focus");
+
+  expect(screen.queryByTestId("number-pad")).toBeNull();
+});
+
+test("focus from a screen reader or a hardware keyboard activates a field", async () => {
+  await focusPresentValue();
+
+  fireEvent(getField("Future value"), "focus");
+  await pressKeys("7");
+
+  expect(getField("Future value")).toHaveDisplayValue("7");
 });
 
 test("changing the separator keeps an entered value", async () => {

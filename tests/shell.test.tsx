@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
 import { loadAsync } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -22,7 +22,9 @@ beforeEach(() => jest.clearAllMocks());
 test("the tab bar has the five tabs", async () => {
   await renderApp();
 
-  const labels = screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel);
+  const labels = within(screen.getByTestId("tab-list"))
+    .getAllByLabelText(/./)
+    .map((tab) => tab.props.accessibilityLabel);
 
   expect(labels).toEqual(["Calculator", "Finance", "Stats", "Scales", "More"]);
 });

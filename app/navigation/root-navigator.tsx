@@ -7,6 +7,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { memo, useMemo, useRef, useState, type ReactElement } from "react";
+import { Dimensions } from "react-native";
 
 import { SCREENS } from "@/app/features";
 import type { AdSlot } from "@/core/ads/ad-slot";
@@ -21,6 +22,9 @@ import { TabBar } from "./tab-bar";
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
+/** Back starts at the edge only, so that it does not compete with a swipe on a row. */
+const TAB_STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
+const TABLET_MIN_WIDTH = 600;
 
 const { ReportPreview, ...TAB_SCREENS } = SCREENS;
 
@@ -28,12 +32,17 @@ const { ReportPreview, ...TAB_SCREENS } = SCREENS;
 function TabStack(): ReactElement {
   const tabName = useRoute().name as TabName;
   return (
-    <Stack.Navigator initialRouteName={TAB_ROOT_ROUTES[tabName]} screenOptions={NO_HEADER}>
+    <Stack.Navigator initialRouteName={TAB_ROOT_ROUTES[tabName]} screenOptions={TAB_STACK_OPTIONS}>
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>
   );
+}
+
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get("screen");
+  return Math.min(width, height) >= TABLET_MIN_WIDTH;
 }
 
 export const RootNavigator = memo(function RootNavigator({
@@ -68,7 +77,9 @@ export const RootNavigator = memo(function RootNavigator({
       initialState={initialState}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator
+        screenOptions={{ ...NO_HEADER, orientation: isTablet() ? "default" : "portrait_up" }}
+      >
         <Stack.Screen name="Tabs">
           {() => (
             <Tabs.Navigator

@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { create } from "zustand";
 
 import { AdBanner } from "@/app/ad-banner";
 import { MAX_CONTENT_WIDTH, MOTION, RADII, SPACING } from "@/config/design-tokens";
@@ -15,7 +16,14 @@ import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
 import { useColors } from "@/shared/theme/use-colors";
 
-export const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 60;
+/** VoiceOver has no trait for the "tab" role. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+/** Android reports the keyboard only after it has moved. */
+const KEYBOARD_EVENT_PHASE = Platform.OS === "ios" ? "Will" : "Did";
+
+/** The height of the ad, the tab bar and the bottom inset, which a toast must not cover. */
+export const useBottomBarHeight = create<number>(() => 0);
 
 const TABS: Readonly<Record<TabName, { readonly label: string; readonly icon: IconName }>> = {
   CalculatorTab: { label: "Calculator", icon: "calculator-variant-outline" },
@@ -29,8 +37,8 @@ function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
-      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
+      Keyboard.addListener(`keyboard${KEYBOARD_EVENT_PHASE}Show`, () => setIsVisible(true)),
+      Keyboard.addListener(`keyboard${KEYBOARD_EVENT_PHASE}Hide`, () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
@@ -58,6 +66,7 @@ export function TabBar({ state, navigation, insets, adSlot }: TabBarProps): Reac
     <Column
       display={isNumberPadOpen || isKeyboardVisible ? "none" : "flex"}
       backgroundColor="$background"
+      onLayout={(event) => useBottomBarHeight.setState(event.nativeEvent.layout.height)}
     >
       <AdBanner adSlot={adSlot} />
       <Column
@@ -77,7 +86,13 @@ export function TabBar({ state, navigation, insets, adSlot }: TabBarProps): Reac
           backgroundColor="$surface"
           style={{ boxShadow: `0 4px 14px ${colors.shadow}` }}
         >
-          <Row flex={1} alignItems="stretch" role="tablist" onLayout={handleLayout}>
+          <Row
+            flex={1}
+            alignItems="stretch"
+            role="tablist"
+            testID="tab-list"
+            onLayout={handleLayout}
+          >
             {rowWidth !== null && (
               <Indicator index={state.index} width={rowWidth / state.routes.length} />
             )}
@@ -88,7 +103,7 @@ export function TabBar({ state, navigation, insets, adSlot }: TabBarProps): Reac
               return (
                 <Touchable
                   key={route.key}
-                  accessibilityRole="tab"
+                  accessibilityRole={TAB_ROLE}
                   accessibilityLabel={label}
                   accessibilityShowsLargeContentViewer
                   accessibilityLargeContentTitle={label}

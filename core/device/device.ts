@@ -21,7 +21,7 @@ export interface DatePickerProps {
 /** The parts of a phone that the entry point hands to `<App>`, so that tests can hand in others. */
 export interface Device {
   readonly files: FileGateway;
-  /** Themes what the system draws: Android's navigation bar, pickers and text menus. */
+  /** Themes what the system draws: pickers, keyboards and text menus. */
   readonly applyTheme: (theme: ThemePreference) => void;
   /** Shows a static document, zoomable and without scripts, on a transparent background. */
   readonly HtmlView: ComponentType<HtmlViewProps>;

@@ -1,5 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
 
@@ -25,12 +25,17 @@ export function NativeHtmlView({ html, label, onLoad, onError }: HtmlViewProps):
 }
 
 export function NativeDatePicker({ onChange, ...props }: DatePickerProps): ReactElement {
+  // Android opens its dialog again whenever this callback changes.
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => onChange(date),
+    [onChange],
+  );
   return (
     <DateTimePicker
       {...props}
       mode="date"
       display={Platform.OS === "ios" ? "inline" : "default"}
-      onValueChange={(_event, date) => onChange(date)}
+      onValueChange={handleValueChange}
     />
   );
 }

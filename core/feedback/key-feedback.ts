@@ -6,7 +6,8 @@ let clickPlayer: Promise<AudioPlayer> | undefined;
 async function createClickPlayer(): Promise<AudioPlayer> {
   // Android needs both values; otherwise it clicks in silent mode and stops the user's music.
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
-  return createAudioPlayer(require("@/assets/key-click.wav"));
+  // Otherwise iOS reactivates the audio session, synchronously, for each click.
+  return createAudioPlayer(require("@/assets/key-click.wav"), { keepAudioSessionActive: true });
 }
 
 async function playKeyClick(): Promise<void> {

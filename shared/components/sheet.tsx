@@ -1,7 +1,5 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
@@ -10,14 +8,14 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
-import { MAX_CONTENT_WIDTH, MOTION, RADII, SPACING } from "@/config/design-tokens";
+import { MAX_CONTENT_WIDTH, MOTION, SPACING } from "@/config/design-tokens";
 import { useHardwareBack } from "@/core/navigation/use-hardware-back";
 import { FieldViewport } from "@/shared/forms/field-viewport";
 import { closeNumberPad, useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
-import { useColors } from "@/shared/theme/use-colors";
 
 import { IconButton } from "./button";
 import { Column, Row } from "./layout";
+import { Backdrop, Background, Handle, LockedBackdrop } from "./sheet-parts";
 import { Text } from "./text";
 
 /** Keeps the title of a tall sheet clear of a toast. */
@@ -88,7 +86,6 @@ function dismissInput(): void {
 
 function SheetFrame(props: SheetProps): ReactElement {
   const { isOpen, onClose, isLocked = false } = props;
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   const sheetRef = useRef<BottomSheet>(null);
@@ -119,16 +116,8 @@ function SheetFrame(props: SheetProps): ReactElement {
         onClose={() => isOpen && onClose()}
         backdropComponent={isLocked ? LockedBackdrop : Backdrop}
         style={{ marginHorizontal: sideMargin }}
-        backgroundStyle={{
-          backgroundColor: colors.background,
-          borderRadius: RADII.sheet,
-          borderBottomLeftRadius: 0,
-          borderBottomRightRadius: 0,
-          borderWidth: 1,
-          borderBottomWidth: 0,
-          borderColor: colors.outline,
-        }}
-        handleIndicatorStyle={{ width: 36, backgroundColor: colors.switchTrack }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <SheetContent {...props} />
       </BottomSheet>
@@ -170,13 +159,3 @@ const SheetContent = memo(
   },
   (_previous, next) => !next.isOpen,
 );
-
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} />;
-}
-
-function LockedBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="none" />;
-}

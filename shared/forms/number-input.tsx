@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactElement } from "react";
-import { Keyboard, TextInput } from "react-native";
+import { Keyboard, Pressable, TextInput } from "react-native";
 
 import {
   MIN_TOUCH_SIZE,
@@ -50,6 +50,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const colors = useColors();
   const numberFormat = useNumberFormat();
   const inputRef = useRef<TextInput>(null);
+  const isFocusEventExpected = useRef(false);
   const revealField = use(RevealFieldContext);
   const { isActive, isSelected } = usePadTarget(editor, props);
   const text = props.displayText ?? editor.format(value, numberFormat);
@@ -59,6 +60,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     const input = inputRef.current;
     // Android leaves the system keyboard open when focus moves here from a text field.
     if (Keyboard.isVisible()) Keyboard.dismiss();
+    isFocusEventExpected.current = !input?.isFocused();
     input?.focus();
     revealField(input);
     return () => {
@@ -66,6 +68,12 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       input?.blur();
     };
   }, [isActive, revealField]);
+
+  // The event of our own `focus()` call can arrive after Next or Done has moved on.
+  function handleFocus(): void {
+    if (isFocusEventExpected.current) isFocusEventExpected.current = false;
+    else focusField(id);
+  }
 
   function handleChangeText(reportedText: string): void {
     const { target } = useNumberPadStore.getState();
@@ -88,51 +96,62 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const fontSize = Math.max(MIN_FIGURE_FONT_SIZE, Math.floor(Math.min(preferredSize, fittingSize)));
 
   return (
-    <Row flexGrow={1} onLayout={handleLayout}>
-      <TextInput
-        ref={inputRef}
-        accessibilityLabel={props.label}
-        accessibilityHint={props.hint}
-        value={text}
-        placeholder={props.placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selection={isActive ? { start: isSelected ? 0 : text.length, end: text.length } : undefined}
-        selectionColor={colors.selection}
-        cursorColor={colors.primary}
-        showSoftInputOnFocus={false}
-        allowFontScaling={false}
-        autoCorrect={false}
-        autoComplete="off"
-        spellCheck={false}
-        submitBehavior="submit"
-        onFocus={() => focusField(id)}
-        onChangeText={handleChangeText}
-        onSubmitEditing={() => useNumberPadStore.getState().target?.pressKey(PAD_COMMANDS.action)}
-        style={{
-          flexGrow: 1,
-          width: 0,
-          minHeight: MIN_TOUCH_SIZE,
-          padding: 0,
-          outlineWidth: 0,
-          outlineStyle: "solid",
-          textAlign: props.align ?? "right",
-          color: colors[color],
-          fontFamily: text === "" ? TEXT_STYLES.body.fontFamily : textStyle.fontFamily,
-          fontSize: text === "" ? Math.min(fontSize, preferredSize * 0.88) : fontSize,
-        }}
-      />
-      {suffix !== "" && text !== "" && (
-        <Text
-          variant="fieldFigure"
-          fontSize={fontSize}
-          lineHeight={Math.ceil(fontSize * 1.3)}
-          color={`$${color}`}
+    <Pressable
+      accessible={false}
+      onPress={() => focusField(id)}
+      onLayout={handleLayout}
+      style={{ flexGrow: 1, flexDirection: "row" }}
+    >
+      {/* On Android a right-aligned input keeps every drag, so only the active one takes touches. */}
+      <Row flexGrow={1} pointerEvents={isActive ? "auto" : "none"}>
+        <TextInput
+          ref={inputRef}
+          accessibilityLabel={props.label}
+          accessibilityHint={props.hint}
+          value={text}
+          placeholder={props.placeholder}
+          placeholderTextColor={colors.textSecondary}
+          selection={
+            isActive ? { start: isSelected ? 0 : text.length, end: text.length } : undefined
+          }
+          selectionColor={colors.selection}
+          cursorColor={colors.primary}
+          showSoftInputOnFocus={false}
+          disableKeyboardShortcuts
           allowFontScaling={false}
-          aria-hidden
-        >
-          {suffix}
-        </Text>
-      )}
-    </Row>
+          autoCorrect={false}
+          autoComplete="off"
+          spellCheck={false}
+          submitBehavior="submit"
+          onFocus={handleFocus}
+          onChangeText={handleChangeText}
+          onSubmitEditing={() => useNumberPadStore.getState().target?.pressKey(PAD_COMMANDS.action)}
+          style={{
+            flexGrow: 1,
+            width: 0,
+            minHeight: MIN_TOUCH_SIZE,
+            padding: 0,
+            outlineWidth: 0,
+            outlineStyle: "solid",
+            textAlign: props.align ?? "right",
+            color: colors[color],
+            fontFamily: text === "" ? TEXT_STYLES.body.fontFamily : textStyle.fontFamily,
+            fontSize: text === "" ? Math.min(fontSize, preferredSize * 0.88) : fontSize,
+          }}
+        />
+        {suffix !== "" && text !== "" && (
+          <Text
+            variant="fieldFigure"
+            fontSize={fontSize}
+            lineHeight={Math.ceil(fontSize * 1.3)}
+            color={`$${color}`}
+            allowFontScaling={false}
+            aria-hidden
+          >
+            {suffix}
+          </Text>
+        )}
+      </Row>
+    </Pressable>
   );
 }

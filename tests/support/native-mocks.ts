@@ -24,6 +24,8 @@ jest.mock("expo-splash-screen", () => ({
   hideAsync: jest.fn(async () => {}),
 }));
 
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }));
+
 jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
 
 jest.mock("expo-haptics", () => ({

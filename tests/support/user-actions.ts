@@ -53,7 +53,7 @@ export async function pressKeys(keys: string): Promise<void> {
 
 /** Focuses a number field and presses `keys`. The pad stays open. */
 export async function enterNumber(fieldLabel: Label, keys: string): Promise<void> {
-  fireEvent(getField(fieldLabel), "focus");
+  fireEvent.press(getField(fieldLabel));
   await flushUpdates();
   await pressKeys(keys);
 }
