@@ -1,6 +1,6 @@
 import type { EvaluationMode } from "@/config/settings-types";
 
-import { addWithoutResidue } from "./rounding";
+import { addWithoutResidue, toDecimal } from "./rounding";
 
 export const BINARY_OPERATORS = ["+", "−", "×", "÷", "^"] as const;
 export type BinaryOperator = (typeof BINARY_OPERATORS)[number];
@@ -45,7 +45,13 @@ function divide(dividend: number, divisor: number): number {
   return dividend / divisor;
 }
 
-function raiseToPower(base: number, exponent: number): number {
+/** Returns the integer within round-off of `value` (3 for 0.3 ÷ 0.1), or else `value`. */
+function snapToInteger(value: number): number {
+  return toDecimal(value).isInteger() ? Math.round(value) : value;
+}
+
+function raiseToPower(base: number, unsnappedExponent: number): number {
+  const exponent = snapToInteger(unsnappedExponent);
   if (base === 0 && exponent <= 0) throw new ArithmeticError("Zero needs a positive power");
   if (base < 0 && !Number.isInteger(exponent)) {
     throw new ArithmeticError("A negative number needs a whole power");
@@ -83,7 +89,7 @@ function applyFunction(name: PostfixFunction, operand: number, percentBase: numb
       return divide(1, operand);
     case "ln":
       if (operand <= 0) throw new ArithmeticError("ln needs a number above zero");
-      return Math.log(operand);
+      return Math.log(snapToInteger(operand));
     case "exp":
       return Math.exp(operand);
   }

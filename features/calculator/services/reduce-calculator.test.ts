@@ -116,6 +116,9 @@ describe("parentheses", () => {
     ["200 + ( 5 + 5 ) % =", "220.00"],
     ["1 + ( 2 × ( 3 ) ) √ CE 4 =", "5.00"],
     ["8 + 5 CE ( 2 ) =", "10.00"],
+    ["2 ± ^ ( 0.3 ÷ 0.1 =", "−8.00"],
+    ["1.1 × 1.1 ÷ 1.21 = ln", "0.00"],
+    ["1.000000000001 ln", "1.00e−12"],
   ])("%s shows %s in ALG mode", (keys, expected) => {
     expect(pressKeys(keys, "ALG").figure).toBe(expected);
   });
