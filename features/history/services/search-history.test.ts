@@ -61,6 +61,17 @@ test.each([
   expect(findTools(query)).toEqual(expected);
 });
 
+test.each([
+  ["4350", 4349.999999999999],
+  ["435", 4349.999999999999],
+  ["200000", 199_999.99995],
+  ["1199.1", 1199.096],
+])("%s finds %d, which is displayed rounded up", (query, value) => {
+  const entry = { ...createEntry("tvm", [{ value, style: "amount" }]), summary: "" };
+
+  expect(searchHistory([entry], { query, filter: "all" }, PERIOD)).toEqual([entry]);
+});
+
 test("a filter keeps the tools of its tab", () => {
   const matches = searchHistory(ENTRIES, { query: "", filter: "FinanceTab" }, PERIOD);
 

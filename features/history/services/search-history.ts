@@ -59,7 +59,10 @@ function readNumbers(word: string, { separator }: NumberFormat): TypedNumber[] {
   return marks.map((mark) => readNumber(digits, mark));
 }
 
-/** Returns a test of whether a magnitude starts with the typed digits, or rounds to them. */
+/**
+ * Returns a test of whether a magnitude starts with the typed digits, as stored or as displayed, or
+ * rounds to them.
+ */
 function createNumberTest(
   { value, decimals }: TypedNumber,
   format: NumberFormat,
@@ -69,15 +72,22 @@ function createNumberTest(
   const isIntegerPrefix = decimals === 0 && value > 0;
   const acceptsRounding = decimals >= Math.min(format.decimals, CENT_DECIMALS);
 
-  return (magnitude) => {
-    if (magnitude < value) {
-      const isAdjacent = acceptsRounding && value - magnitude < step;
-      return isAdjacent && roundHalfAwayFromZero(magnitude, decimals) === value;
-    }
+  function startsWithTypedDigits(magnitude: number): boolean {
     let leadingDigits = magnitude;
     while (isIntegerPrefix && leadingDigits >= upperBound) leadingDigits /= 10;
     return leadingDigits >= value && leadingDigits < upperBound;
-  };
+  }
+
+  function roundsToTypedDigits(magnitude: number): boolean {
+    const isAdjacent = acceptsRounding && Math.abs(value - magnitude) < step;
+    return isAdjacent && roundHalfAwayFromZero(magnitude, decimals) === value;
+  }
+
+  return (magnitude) =>
+    startsWithTypedDigits(magnitude) ||
+    roundsToTypedDigits(magnitude) ||
+    (!Number.isInteger(magnitude) &&
+      startsWithTypedDigits(roundHalfAwayFromZero(magnitude, format.decimals)));
 }
 
 function createTermTest(term: string, format: NumberFormat): (entry: HistoryEntry) => boolean {
