@@ -5,6 +5,7 @@ import type { HistoryEntry } from "@/stores/history-store";
 import { type AppDriver, type Scenario, WIDEST_FORMAT } from "@/dev/screenshots/app-driver";
 
 const HOUR_MS = 3_600_000;
+const MAX_MOUNTED_ROW_COUNT = 100;
 
 function style(value: number, numberStyle: NumberStyle = "plain"): TextPart {
   return { value, style: numberStyle };
@@ -65,6 +66,7 @@ function createEntries(entryCount: number, factor: number): HistoryEntry[] {
 }
 
 async function swipeLeft(app: AppDriver, label: RegExp): Promise<void> {
+  await app.findByLabel(label).scrollIntoViewIfNeeded();
   const box = await app.findByLabel(label).boundingBox();
   if (box === null) throw new Error(`No visible row has label ${label}`);
   const y = box.y + box.height / 2;
@@ -118,6 +120,11 @@ export const scenarios: Scenario[] = [
       await app.capture("1-top");
       await app.scrollBy(6000);
       await app.capture("2-scrolled");
+      await app.tap("Export history", "Export PDF", "Back");
+      const rowCount = await app.page.getByText("Delete", { exact: true }).count();
+      if (rowCount > MAX_MOUNTED_ROW_COUNT) {
+        throw new Error(`rowCount is ${rowCount} after the report preview covered the list`);
+      }
     },
   },
 ];

@@ -12,12 +12,15 @@ import { formatTextParts } from "@/shared/format/format-number";
 import { reloadEntry } from "@/shared/history/reload-entry";
 import { TOOL_CATALOG } from "@/shared/navigation/tool-catalog";
 import { useColors } from "@/shared/theme/use-colors";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { deleteHistoryEntry, type HistoryEntry } from "@/stores/history-store";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { SwipeToDelete } from "./swipe-to-delete";
 
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
+/** Larger text needs the width of the icon. */
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
 const ROW_ACTIONS = [
   { name: "delete", label: "Delete" },
   { name: "longpress", label: "Copy" },
@@ -42,6 +45,7 @@ export const EntryRow = memo(function EntryRow({
   onSwipeOpen,
 }: EntryRowProps): ReactElement {
   const colors = useColors();
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   const { title, icon } = TOOL_CATALOG[entry.tool];
   const summary = formatTextParts(entry.summaryParts, useNumberFormat());
   const time = TIME_FORMAT.format(Date.parse(entry.createdAt));
@@ -74,10 +78,10 @@ export const EntryRow = memo(function EntryRow({
           style={{ backgroundColor: colors.surface }}
         >
           <Row gap="$md" paddingHorizontal="$lg" paddingVertical="$md">
-            <IconTile name={icon} size={38} />
+            {hasIcon && <IconTile name={icon} size={38} />}
             <Column flex={1} gap={3}>
-              <Row gap="$sm" alignItems="flex-start">
-                <Text variant="secondary" color="$textSecondary" flex={1}>
+              <Row columnGap="$sm" flexWrap="wrap" justifyContent="space-between">
+                <Text variant="secondary" color="$textSecondary" flexShrink={1}>
                   {title}
                 </Text>
                 <Text variant="caption" lineHeight={18} color="$textSecondary">

@@ -30,7 +30,7 @@ export function ExportSheet({ isOpen, entries, search, onClose }: ExportSheetPro
   return (
     <Sheet isOpen={isOpen} title="Export history" onClose={onClose}>
       <Text color="$textSecondary">
-        The file holds the {subject} in the list. Search or filter first to choose what goes in.
+        The file holds the {subject} in the list. To export fewer, search or filter first.
       </Text>
       <ExportButtons buildReport={closeAndBuildReport} />
     </Sheet>

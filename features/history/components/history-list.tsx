@@ -1,5 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from "react";
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from "react";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useToday } from "@/features/history/hooks/use-today";
@@ -11,6 +20,7 @@ import {
 import type { HistorySearch } from "@/features/history/services/search-history";
 import { LIST_CONTENT_STYLE } from "@/shared/components/scroll-content";
 import { Text } from "@/shared/components/text";
+import { UnmountWhenCollapsed } from "@/shared/components/unmount-when-collapsed";
 import type { HistoryEntry } from "@/stores/history-store";
 
 import { EntryRow } from "./entry-row";
@@ -28,6 +38,7 @@ export const HistoryList = memo(function HistoryList({
   entries,
   search,
 }: HistoryListProps): ReactElement {
+  const navigation = useNavigation();
   const today = useToday();
   const items = useMemo(() => groupByDay(entries), [entries]);
   const listRef = useRef<FlashListRef<HistoryListItem>>(null);
@@ -37,6 +48,9 @@ export const HistoryList = memo(function HistoryList({
     if (openRowRef.current !== row) openRowRef.current?.close();
     openRowRef.current = row;
   }, []);
+
+  // From iOS 26 the Back gesture starts anywhere, and would take the drag that closes a row.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
@@ -65,17 +79,19 @@ export const HistoryList = memo(function HistoryList({
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => closeOtherRow(null)}
-    />
+    <UnmountWhenCollapsed>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => closeOtherRow(null)}
+      />
+    </UnmountWhenCollapsed>
   );
 });

@@ -8,7 +8,7 @@ import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 
 const ACTION_WIDTH = 88;
-/** Rightward drags belong to the navigator's Back gesture, except on an open row. */
+/** A rightward drag moves a row only past this distance, so the edge's Back gesture starts first. */
 const BACK_GESTURE_OFFSET = 40;
 
 interface SwipeToDeleteProps {

@@ -10,6 +10,10 @@ import { Screen, useIsWideLayout } from "@/shared/components/screen";
 import { LIST_CONTENT_STYLE } from "@/shared/components/scroll-content";
 import { clearMemory, useMemoryValues } from "@/stores/memory-store";
 
+/** It leads an empty screen, and otherwise follows the registers. */
+const HINT =
+  "To store a number, press STO and a digit, or press and hold any result. RCL recalls it in every tool.";
+
 export function MemoryScreen(): ReactElement {
   const values = useMemoryValues();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -34,7 +38,7 @@ export function MemoryScreen(): ReactElement {
     >
       <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>
         <Column gap="$md">
-          <Notice message="Press STO and a digit to store a number, or hold any result. RCL recalls it in every tool." />
+          {isEmpty && <Notice message={HINT} />}
           <Row gap="$md" alignItems="flex-start">
             {columns.map((columnRows, index) => (
               <Column key={index} flex={1}>
@@ -42,6 +46,7 @@ export function MemoryScreen(): ReactElement {
               </Column>
             ))}
           </Row>
+          {!isEmpty && <Notice message={HINT} />}
         </Column>
       </ScrollView>
       <ConfirmationSheet

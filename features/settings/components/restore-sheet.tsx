@@ -9,7 +9,7 @@ import { Text } from "@/shared/components/text";
 import { formatValue } from "@/shared/format/format-number";
 import { useNumberFormat } from "@/stores/settings-store";
 
-const COUNT_COLUMN = { width: 72, textAlign: "right", maxFontSizeMultiplier: 1.4 } as const;
+const COUNT_COLUMN = { width: 68, textAlign: "right", maxFontSizeMultiplier: 1.2 } as const;
 
 interface RestoreSheetProps {
   readonly backup: Backup | null;
@@ -58,7 +58,9 @@ function RecordCounts({ backup }: { readonly backup: Backup }): ReactElement {
             paddingHorizontal="$lg"
             paddingVertical={10}
           >
-            <Text flex={1}>{collection.label}</Text>
+            <Text flex={1} maxFontSizeMultiplier={1.5}>
+              {collection.label}
+            </Text>
             <Text variant="smallFigure" color="$textSecondary" {...COUNT_COLUMN}>
               {currentCount}
             </Text>
