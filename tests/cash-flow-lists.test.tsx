@@ -139,6 +139,18 @@ test("Undo restores a deleted list with its rows", async () => {
   expect(getFigure("NPV")).toHaveTextContent("243.43");
 });
 
+test("Undo numbers a restored list whose name was taken meanwhile", async () => {
+  await saveProject();
+  await saveList("Lathe");
+  await tap("Saved lists", "Delete Press", "Rename Lathe");
+  await enterText("Name", "Press");
+  await tap("Save");
+
+  await tap("Undo");
+
+  expect(getControl("Press (2)")).toBeOnTheScreen();
+});
+
 test("lists stored in format version 1 open", async () => {
   await openCashFlow({ prepareStorage: () => writeStorageFixture("cash-flow-lists", 1) });
 

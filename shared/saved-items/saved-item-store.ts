@@ -26,8 +26,19 @@ interface SavedItemStore<Item> {
     id: string | null,
   ) => string;
   readonly renameItem: (id: string, name: string) => void;
-  /** Returns the function that undoes the deletion. */
+  /** Returns the function that undoes the deletion, under a new name if the old one is taken. */
   readonly deleteItem: (id: string) => () => void;
+}
+
+/** Returns `name`, or "name (2)", "name (3)"… if `otherItems` have it in any letter case. */
+function toUniqueName(name: string, otherItems: readonly SavedItem[]): string {
+  const takenNames = new Set(otherItems.map((item) => item.name.toLowerCase()));
+  let uniqueName = name;
+  for (let copyNumber = 2; takenNames.has(uniqueName.toLowerCase()); copyNumber++) {
+    const suffix = ` (${copyNumber})`;
+    uniqueName = name.slice(0, MAX_SAVED_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return uniqueName;
 }
 
 /** Creates a persisted list of named records. `schema` extends `savedItemSchema`. */
@@ -37,6 +48,8 @@ export function createSavedItemStore<Item extends SavedItem>(
   const { collection, useStore, getValue, setValue, removeRecord } = createPersistedList(options);
   const findItem = (id: string | null): Item | undefined =>
     getValue().find((item) => item.id === id);
+  const renameItem = (id: string, name: string): void =>
+    setValue((items) => items.map((item) => (item.id === id ? { ...item, name } : item)));
 
   return {
     collection,
@@ -54,8 +67,15 @@ export function createSavedItemStore<Item extends SavedItem>(
       setValue((items) => [savedItem, ...items.filter((item) => item !== previousItem)]);
       return savedItem.id;
     },
-    renameItem: (id, name) =>
-      setValue((items) => items.map((item) => (item.id === id ? { ...item, name } : item))),
-    deleteItem: removeRecord,
+    renameItem,
+    deleteItem(id) {
+      const undoRemoval = removeRecord(id);
+      return () => {
+        undoRemoval();
+        const restoredItem = findItem(id);
+        const otherItems = getValue().filter((item) => item !== restoredItem);
+        if (restoredItem) renameItem(id, toUniqueName(restoredItem.name, otherItems));
+      };
+    },
   };
 }

@@ -15,7 +15,7 @@ export const SOLVE_ACTION = { label: "Solve", onPress: submitDraft };
 
 /** The width of a row's count and handle, which CF0 leaves empty so that all amounts align. */
 const TRAILING_WIDTH = 108;
-const LABEL_WIDTH = 92;
+const LABEL_WIDTH = 102;
 /** The amount takes the spare width of a shared line. A label alone on its line takes all of it. */
 const AMOUNT_FLEX_GROW = 100;
 /** An amount wraps under its label rather than shrink below this. */
@@ -59,7 +59,13 @@ export function FlowLine({
       borderTopWidth={0}
     >
       <Row flexWrap="wrap">
-        <Column flexGrow={1} flexBasis={LABEL_WIDTH * fontScale} paddingVertical="$xs" aria-hidden>
+        <Column
+          flexGrow={1}
+          flexBasis={LABEL_WIDTH * fontScale}
+          paddingVertical="$xs"
+          paddingRight="$xs"
+          aria-hidden
+        >
           <Text variant="label" color="$primary">
             {symbol}
           </Text>

@@ -39,7 +39,10 @@ export function CashFlowScreen(): ReactElement {
             <FlowEditor />
           </Column>
           <Column flex={1}>
-            <ScrollView contentContainerStyle={[LIST_CONTENT_STYLE, { paddingLeft: 0 }]}>
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={[LIST_CONTENT_STYLE, { paddingLeft: 0 }]}
+            >
               <Column gap="$md">
                 <CashFlowResult />
                 <CashFlowDetails />
