@@ -3,6 +3,7 @@ import { describeCount } from "@/shared/format/describe-count";
 import { roundHalfAwayFromZero } from "@/shared/math/rounding";
 
 import type { Amortization, LoanInputs, Savings } from "./amortize-loan";
+import { calculateLevelPayment } from "./loan-terms";
 import type { RoundingMode } from "./schedule-types";
 
 export interface ScheduleNote {
@@ -61,6 +62,24 @@ function describeShortfall({ schedule }: Amortization): ScheduleNote | null {
   };
 }
 
+/** A given payment leaves the balloon only if it is the level payment, to within a cent. */
+function isBalloonMissed(inputs: LoanInputs): boolean {
+  if (!inputs.balloon || inputs.payment === null) return false;
+  return Math.abs(inputs.payment - calculateLevelPayment(inputs)) >= 2 * HALF_CENT;
+}
+
+function describeMissedBalloon({ inputs }: Amortization): ScheduleNote | null {
+  if (!isBalloonMissed(inputs)) return null;
+  return {
+    tone: "warning",
+    parts: [
+      "This payment does not leave a balloon of ",
+      toAmount(inputs.balloon ?? 0),
+      ". Clear the payment to get one that does.",
+    ],
+  };
+}
+
 function describeEnding({ inputs, schedule, savings }: Amortization): ScheduleNote | null {
   const { rows, payment, termRowCount } = schedule;
   const finalPayment = rows[rows.length - 1].payment;
@@ -75,7 +94,7 @@ function describeEnding({ inputs, schedule, savings }: Amortization): ScheduleNo
       parts: [cause, count, " of ", ...term, ". The last is ", finalAmount, "."],
     };
   }
-  if (inputs.balloon) {
+  if (inputs.balloon && !isBalloonMissed(inputs)) {
     return { tone: "info", parts: ["The final payment, with the balloon, is ", finalAmount, "."] };
   }
   if (finalPayment > LARGE_FINAL_PAYMENT_RATIO * (payment + (inputs.extraPayment ?? 0))) {
@@ -130,6 +149,7 @@ export function listScheduleNotes(amortization: Amortization): ScheduleNote[] {
     savings && { tone: "info" as const, parts: describeSavings(savings, inputs.paymentsPerYear) },
     describeShortfall(amortization),
     describeEnding(amortization),
+    describeMissedBalloon(amortization),
     describeUnusedExtras(amortization),
     describeTiming(amortization),
     describeMissingDates(amortization),
