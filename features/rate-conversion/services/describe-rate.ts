@@ -3,21 +3,14 @@ import type { NumberFormat } from "@/config/settings-types";
 import type { FigureContent } from "@/shared/components/figure";
 import type { ResultContent } from "@/shared/components/result-card";
 import { formatTextParts, formatValue } from "@/shared/format/format-number";
+import { describeCompounding } from "@/shared/forms/describe-compounding";
 import { getInputStyle } from "@/shared/forms/field-value";
-import { findFrequency, FREQUENCIES } from "@/shared/forms/frequencies";
-import type { Compounding } from "@/shared/math/compounding";
+import { FREQUENCIES } from "@/shared/forms/frequencies";
 
 import { calculateNominalRate } from "./convert-rate";
 import type { RateFieldName, RateSolution } from "./rate-problem";
 
 export const CONTINUOUS_OPTION = { value: "continuous", label: "Continuous" } as const;
-
-/** Returns "monthly", "continuously" or "3 times a year". */
-function toCompoundingParts(periodsPerYear: Compounding): TextPart[] {
-  if (periodsPerYear === "continuous") return ["continuously"];
-  const name = findFrequency(periodsPerYear)?.name.toLowerCase();
-  return name ? [name] : [{ value: periodsPerYear, style: "plain" }, " times a year"];
-}
 
 /** Shows the answer at the chosen decimals, and the given rate as it was typed. */
 function toRateParts(solution: RateSolution, name: RateFieldName): TextPart[] {
@@ -37,7 +30,7 @@ export function describeRateSolution(
   const messageParts = [
     ...toRateParts(solution, "nominalRatePercent"),
     " compounded ",
-    ...toCompoundingParts(periodsPerYear),
+    ...describeCompounding(periodsPerYear),
     " equals ",
     ...toRateParts(solution, "effectiveRatePercent"),
     " paid once a year.",
@@ -70,7 +63,7 @@ export function listEquivalentRates(
 export function summarizeRateSolution(solution: RateSolution): TextPart[] {
   const nominal = toRateParts(solution, "nominalRatePercent");
   const effective = toRateParts(solution, "effectiveRatePercent");
-  const compounding = ["compounded ", ...toCompoundingParts(solution.options.periodsPerYear)];
+  const compounding = ["compounded ", ...describeCompounding(solution.options.periodsPerYear)];
   return solution.unknown === "effectiveRatePercent"
     ? ["Effective ", ...effective, " · ", "nominal ", ...nominal, " ", ...compounding]
     : ["Nominal ", ...nominal, " · ", ...compounding, " · ", "effective ", ...effective];

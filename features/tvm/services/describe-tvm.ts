@@ -1,7 +1,8 @@
 import type { TextPart } from "@/config/number-styles";
 import type { NumberFormat } from "@/config/settings-types";
 import type { ResultContent } from "@/shared/components/result-card";
-import { formatValue } from "@/shared/format/format-number";
+import { formatTextParts, formatValue } from "@/shared/format/format-number";
+import { describeCompounding } from "@/shared/forms/describe-compounding";
 import { getInputStyle } from "@/shared/forms/field-value";
 import { findFrequency } from "@/shared/forms/frequencies";
 import { calculatePeriodicRate } from "@/shared/math/compounding";
@@ -21,15 +22,32 @@ export function formatTerm(
   return `${formatValue(years, "plain", numberFormat)} ${years === 1 ? "year" : "years"}`;
 }
 
-/** The user is a borrower when the first amount is money received. */
-function isBorrower({ presentValue, payment }: TvmValues): boolean {
-  return (presentValue || payment) > 0;
+function sumAmounts(values: TvmValues): { paid: number; received: number } {
+  const amounts = [values.presentValue, values.payment * values.periodCount, values.futureValue];
+  return {
+    paid: amounts.reduce((total, amount) => total - Math.min(amount, 0), 0),
+    received: amounts.reduce((total, amount) => total + Math.max(amount, 0), 0),
+  };
+}
+
+/**
+ * A borrower pays more than is received at a positive rate, and less at a negative one. Without
+ * interest, a borrower is one whose first amount is money received.
+ */
+function isBorrower(values: TvmValues): boolean {
+  const { paid, received } = sumAmounts(values);
+  const netCost = addWithoutResidue(paid, -received) * values.annualRatePercent;
+  return (netCost || values.presentValue || values.payment) > 0;
+}
+
+/** PV and FV of one sign are often a sign mistake. An FV below one payment is a rounding remainder. */
+function describeSignWarning({ presentValue, payment, futureValue }: TvmValues): string | null {
+  if (presentValue * futureValue <= 0 || Math.abs(futureValue) < Math.abs(payment)) return null;
+  return `PV and FV are both money you ${presentValue > 0 ? "receive" : "pay"}, so check the signs.`;
 }
 
 export function calculateTvmTotals(values: TvmValues): { label: string; value: number }[] {
-  const amounts = [values.presentValue, values.payment * values.periodCount, values.futureValue];
-  const paid = amounts.reduce((total, amount) => total - Math.min(amount, 0), 0);
-  const received = amounts.reduce((total, amount) => total + Math.max(amount, 0), 0);
+  const { paid, received } = sumAmounts(values);
   return isBorrower(values)
     ? [
         { label: "Total paid", value: paid },
@@ -41,8 +59,7 @@ export function calculateTvmTotals(values: TvmValues): { label: string; value: n
       ];
 }
 
-/** Returns one plain sentence that says what the answer means. */
-export function describeTvmAnswer(solution: TvmSolution, numberFormat: NumberFormat): string {
+function describeUnknown(solution: TvmSolution, numberFormat: NumberFormat): string {
   const { paymentsPerYear, compounding } = solution.options;
   const values = getSolvedValues(solution);
   const term = formatTerm(values.periodCount, paymentsPerYear, numberFormat);
@@ -71,6 +88,18 @@ export function describeTvmAnswer(solution: TvmSolution, numberFormat: NumberFor
       return `You ${isBorrower(values) ? "pay" : "earn"} an effective ${effectiveRate} a year.`;
     }
   }
+}
+
+/** Returns what the answer means in one plain sentence, then any unusual compounding or signs. */
+export function describeTvmAnswer(solution: TvmSolution, numberFormat: NumberFormat): string {
+  const { paymentsPerYear, compounding = paymentsPerYear } = solution.options;
+  const sentences = [
+    describeUnknown(solution, numberFormat),
+    compounding !== paymentsPerYear &&
+      `Interest compounds ${formatTextParts(describeCompounding(compounding), numberFormat)}.`,
+    solution.solutions.length === 1 && describeSignWarning(getSolvedValues(solution)),
+  ];
+  return sentences.filter(Boolean).join(" ");
 }
 
 export function describeTvmSolution(
