@@ -29,38 +29,41 @@ interface PaymentOptionsProps {
   readonly onChange: (changes: Partial<PaymentOptionValues>) => void;
 }
 
-/** Payments per year, Begin or End, and compounding. */
-export function PaymentOptions({ options, onChange }: PaymentOptionsProps): ReactElement {
+/** Payments per year, and Begin or End. */
+export function PaymentTimingFields({ options, onChange }: PaymentOptionsProps): ReactElement {
   return (
-    <Column gap="$sm">
-      <Row gap="$sm" flexWrap="wrap">
-        <Card flexGrow={1} minWidth="45%">
-          <FrequencyField<never>
-            isCompact
-            symbol="P/YR"
-            label="Payments per year"
-            value={options.paymentsPerYear}
-            onChange={(paymentsPerYear) => onChange({ paymentsPerYear })}
-          />
-        </Card>
-        <Column flexGrow={1} minWidth="45%">
-          <SegmentedControl
-            label="Payments fall at each period's"
-            options={TIMING_OPTIONS}
-            value={options.paymentTiming}
-            onChange={(paymentTiming) => onChange({ paymentTiming })}
-          />
-        </Column>
-      </Row>
-      <Card>
-        <FrequencyField
-          symbol="C/YR"
-          label="Compounding"
-          specialOptions={COMPOUNDING_OPTIONS}
-          value={options.compounding ?? null}
-          onChange={(compounding) => onChange({ compounding: compounding ?? undefined })}
+    <Row gap="$sm" flexWrap="wrap">
+      <Card flexGrow={1} minWidth="45%">
+        <FrequencyField<never>
+          isCompact
+          symbol="P/YR"
+          label="Payments per year"
+          value={options.paymentsPerYear}
+          onChange={(paymentsPerYear) => onChange({ paymentsPerYear })}
         />
       </Card>
-    </Column>
+      <Column flexGrow={1} minWidth="45%">
+        <SegmentedControl
+          label="Payments fall at each period's"
+          options={TIMING_OPTIONS}
+          value={options.paymentTiming}
+          onChange={(paymentTiming) => onChange({ paymentTiming })}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+export function CompoundingField({ options, onChange }: PaymentOptionsProps): ReactElement {
+  return (
+    <Card>
+      <FrequencyField
+        symbol="C/YR"
+        label="Compounding"
+        specialOptions={COMPOUNDING_OPTIONS}
+        value={options.compounding ?? null}
+        onChange={(compounding) => onChange({ compounding: compounding ?? undefined })}
+      />
+    </Card>
   );
 }

@@ -6,7 +6,7 @@ import { setLoanOptions, useLoanDraft } from "@/features/amortization/store";
 import { ListCard, Section } from "@/shared/components/card";
 import { ListRow } from "@/shared/components/list-row";
 import { formatTextParts } from "@/shared/format/format-number";
-import { PaymentOptions } from "@/shared/forms/payment-options";
+import { CompoundingField, PaymentTimingFields } from "@/shared/forms/payment-options";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { ExtrasSheet } from "./extras-sheet";
@@ -19,7 +19,8 @@ export function LoanOptionFields(): ReactElement {
   const extrasSheet = useExtrasSheet();
   return (
     <Section title="Options">
-      <PaymentOptions options={options} onChange={setLoanOptions} />
+      <PaymentTimingFields options={options} onChange={setLoanOptions} />
+      <CompoundingField options={options} onChange={setLoanOptions} />
       <ListCard>
         <FirstPaymentDateRow />
         <ListRow

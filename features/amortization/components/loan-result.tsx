@@ -38,7 +38,7 @@ export function LoanResult(): ReactElement {
   }
   if ("cause" in outcome) {
     const message = formatTextParts(outcome.cause, numberFormat);
-    const failure = { title: "No schedule for these inputs", message };
+    const failure = { title: outcome.title ?? "No schedule for these inputs", message };
     return <ResultCard minHeight={CARD_HEIGHT} figures={EMPTY_FIGURES} failure={failure} />;
   }
   return (

@@ -12,6 +12,7 @@ import { EmptyState } from "@/shared/components/empty-state";
 import { Column, Row } from "@/shared/components/layout";
 import { Screen, useIsWideLayout } from "@/shared/components/screen";
 import { SegmentedControl } from "@/shared/components/segmented-control";
+import { UnmountWhenCollapsed } from "@/shared/components/unmount-when-collapsed";
 import { openScreen } from "@/shared/navigation/open-screen";
 
 const VIEW_OPTIONS = [
@@ -64,7 +65,9 @@ function ScheduleContent({ amortization }: { readonly amortization: Amortization
         </Column>
       )}
       <Column flex={6} maxWidth={MAX_CONTENT_WIDTH}>
-        <ScheduleTable amortization={amortization} view={view} header={tableHeader} />
+        <UnmountWhenCollapsed>
+          <ScheduleTable amortization={amortization} view={view} header={tableHeader} />
+        </UnmountWhenCollapsed>
       </Column>
     </Row>
   );

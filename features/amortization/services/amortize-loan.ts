@@ -28,6 +28,8 @@ export interface Amortization {
 }
 
 export interface AmortizationFailure {
+  /** Names the field to correct, where one field is the cause. */
+  readonly title?: string;
   /** The cause and what to change, for users. */
   readonly cause: readonly TextPart[];
 }

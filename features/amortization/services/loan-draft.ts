@@ -62,7 +62,8 @@ export function getLoanFieldError(name: LoanFieldName, value: FieldValue): strin
 function calculateOutcome({ fields, options }: LoanDraft): Amortization | AmortizationFailure {
   for (const name of LOAN_FIELD_NAMES) {
     const error = getLoanFieldError(name, fields[name]);
-    if (error !== undefined) return { cause: [`${LOAN_FIELDS[name].label}: ${error}.`] };
+    if (error === undefined) continue;
+    return { title: `Check the ${LOAN_FIELDS[name].label.toLowerCase()}`, cause: [`${error}.`] };
   }
   return amortizeLoan({
     ...options,

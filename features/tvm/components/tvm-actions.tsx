@@ -3,16 +3,20 @@ import type { ReactElement } from "react";
 import { showErrorToast } from "@/core/feedback/toast";
 import { buildTvmReport } from "@/features/tvm/services/build-tvm-report";
 import { toLoanInputs } from "@/features/tvm/services/to-loan-inputs";
+import type { TvmSolution } from "@/features/tvm/services/tvm-problem";
 import { tvmForm } from "@/features/tvm/store";
 import { Button, ButtonRow } from "@/shared/components/button";
 import { openScreen } from "@/shared/navigation/open-screen";
 import { ExportButtons } from "@/shared/reports/export-buttons";
 import { useNumberFormat } from "@/stores/settings-store";
 
-export function TvmActions(): ReactElement {
-  const numberFormat = useNumberFormat();
+function useSolution(): TvmSolution | null {
   const outcome = tvmForm.useOutcome();
-  const solution = outcome !== null && !("failure" in outcome) ? outcome : null;
+  return outcome === null || "failure" in outcome ? null : outcome;
+}
+
+export function TvmActions(): ReactElement {
+  const solution = useSolution();
 
   function openAmortization(): void {
     const currentSolution = solution ?? tvmForm.submit();
@@ -23,12 +27,15 @@ export function TvmActions(): ReactElement {
   }
 
   return (
-    <>
-      <ButtonRow>
-        <Button tone="secondary" icon="table" label="Amortize" onPress={openAmortization} />
-        <Button label="Solve" onPress={tvmForm.submit} />
-      </ButtonRow>
-      {solution && <ExportButtons buildReport={() => buildTvmReport(solution, numberFormat)} />}
-    </>
+    <ButtonRow>
+      <Button tone="secondary" icon="table" label="Amortize" onPress={openAmortization} />
+      <Button label="Solve" onPress={tvmForm.submit} />
+    </ButtonRow>
   );
+}
+
+export function TvmExportButtons(): ReactElement | null {
+  const numberFormat = useNumberFormat();
+  const solution = useSolution();
+  return solution && <ExportButtons buildReport={() => buildTvmReport(solution, numberFormat)} />;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { NumberFormat } from "@/config/settings-types";
-import { TvmActions } from "@/features/tvm/components/tvm-actions";
-import { TvmOptionFields } from "@/features/tvm/components/tvm-options";
+import { TvmActions, TvmExportButtons } from "@/features/tvm/components/tvm-actions";
 import { describeTvmSolution, formatTerm } from "@/features/tvm/services/describe-tvm";
 import type { TvmFieldName, TvmOptions } from "@/features/tvm/services/tvm-problem";
 import { DEFAULT_TVM_OPTIONS, tvmForm } from "@/features/tvm/store";
@@ -10,6 +9,7 @@ import { tvmInputsSchema } from "@/features/tvm/validators";
 import { Screen } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
 import { toFieldNumber } from "@/shared/forms/field-value";
+import { CompoundingField, PaymentTimingFields } from "@/shared/forms/payment-options";
 import type { SolverDraft } from "@/shared/forms/solver/solver-draft";
 import { SolverFields } from "@/shared/forms/solver/solver-fields";
 import { SolverResult, type SolverExample } from "@/shared/forms/solver/solver-result";
@@ -54,6 +54,7 @@ export function TvmScreen(): ReactElement {
   useInitialInputs(tvmInputsSchema, ({ paymentsPerYear, paymentTiming, compounding, ...values }) =>
     tvmForm.load(values, { paymentsPerYear, paymentTiming, compounding }),
   );
+  const options = tvmForm.useDraft((draft) => draft.options);
 
   return (
     <Screen
@@ -70,10 +71,12 @@ export function TvmScreen(): ReactElement {
             describeSolution={describeTvmSolution}
           />
         }
+        details={<TvmExportButtons />}
       >
         <SolverFields form={tvmForm} getNote={getTermNote} />
-        <TvmOptionFields />
+        <PaymentTimingFields options={options} onChange={tvmForm.setOptions} />
         <TvmActions />
+        <CompoundingField options={options} onChange={tvmForm.setOptions} />
       </ScrollContent>
     </Screen>
   );
