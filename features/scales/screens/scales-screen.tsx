@@ -4,10 +4,9 @@ import { AreaFields, AreaResults } from "@/features/scales/components/area-mode"
 import { CustomScaleSheet } from "@/features/scales/components/custom-scale-sheet";
 import { FindFields, FindResults } from "@/features/scales/components/find-mode";
 import { LengthFields, LengthResults } from "@/features/scales/components/length-mode";
-import { ModeControl } from "@/features/scales/components/mode-control";
 import { RecentMeasurements } from "@/features/scales/components/recent-measurements";
 import { NewScaleButton, ScalePicker } from "@/features/scales/components/scale-picker";
-import { ScaleSelector } from "@/features/scales/components/scale-selector";
+import { SetupControls } from "@/features/scales/components/setup-controls";
 import { changeScale, loadInputs } from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
 import { scaleInputsSchema, type CustomScale } from "@/features/scales/validators";
@@ -60,8 +59,7 @@ export function ScalesScreen(): ReactElement {
           </>
         }
       >
-        <ModeControl />
-        {usesScale && <ScaleSelector onPress={() => setOpenSheet({ kind: "picker" })} />}
+        <SetupControls onOpenPicker={() => setOpenSheet({ kind: "picker" })} />
         <Fields />
         {usesScale && isWideLayout && picker}
       </ScrollContent>

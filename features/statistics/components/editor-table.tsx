@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { memo, type ReactElement, useCallback, useMemo, useRef } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { MAX_DATA_POINTS } from "@/config/limits";
 import { loadInputs } from "@/features/statistics/data-set-actions";
@@ -31,16 +32,22 @@ import { useNumberFormat } from "@/stores/settings-store";
 import { EditorRow } from "./editor-row";
 import { TableHeader } from "./table-columns";
 
+/** In a shorter window, the icon would push the hint's buttons out of view. */
+const MIN_WINDOW_HEIGHT_WITH_ICON = 720;
+
 type FocusCell = (rowIndex: number, column: ColumnKey) => void;
 
 function EmptyTableHint(): ReactElement | null {
   const kind = useWorkingSet((set) => set.kind);
   const isEmpty = useWorkingSet(({ rows }) => rows.length === 0);
   const isPadOpen = useIsNumberPadOpen();
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_ICON;
   if (!isEmpty || isPadOpen) return null;
   return (
-    <Column alignItems="center" gap="$sm" padding="$lg" paddingTop="$xl">
-      <IconTile name={kind === "one" ? "chart-histogram" : "chart-scatter-plot"} size={48} />
+    <Column alignItems="center" gap="$sm" padding="$lg" paddingTop={hasIcon ? "$xl" : "$lg"}>
+      {hasIcon && (
+        <IconTile name={kind === "one" ? "chart-histogram" : "chart-scatter-plot"} size={48} />
+      )}
       <Text color="$textSecondary" textAlign="center" maxWidth={280}>
         {kind === "one" ? "Type your values above" : "Type pairs of x and y above"}, or bring them
         from a spreadsheet.

@@ -12,13 +12,16 @@ import { Figure, type FigureContent } from "@/shared/components/figure";
 import { FigureRow } from "@/shared/components/figure-row";
 import { Column, Row } from "@/shared/components/layout";
 import { Text } from "@/shared/components/text";
+import { useMeasuredWidth } from "@/shared/components/use-measured-width";
 import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { toFigure } from "./to-figure";
 
-/** Longer figures of x and y do not fit side by side on a phone, and get a table each. */
-const MAX_PAIRED_LENGTH = 10;
+/** The table's width for each character of a figure, with x and y side by side at 13 points. */
+const TABLE_WIDTH_PER_CHARACTER = 32;
+/** The width on the smallest phone, which is assumed until the first layout. */
+const MIN_TABLE_WIDTH = 328;
 const LABEL_FLEX = 1.7;
 
 interface FigureListProps {
@@ -95,6 +98,8 @@ function PairedTable({ labels, figures }: PairedTableProps): ReactElement {
 export function SummaryTable({ analysis }: { readonly analysis: Analysis }): ReactElement {
   const numberFormat = useNumberFormat();
   const fontScale = useFontScale();
+  const [width, handleLayout] = useMeasuredWidth();
+  const maxPairedLength = (width ?? MIN_TABLE_WIDTH) / TABLE_WIDTH_PER_CHARACTER / fontScale;
   const toFigures = (statistics: readonly Statistic[]): FigureContent[] =>
     statistics.map((statistic) => toFigure(statistic, numberFormat));
 
@@ -103,9 +108,7 @@ export function SummaryTable({ analysis }: { readonly analysis: Analysis }): Rea
     if (analysis.kind === "one") return <FigureList title="Summary" figures={x} />;
 
     const y = toFigures(listSummaryStatistics(analysis.y, "y"));
-    const fitsSideBySide = [...x, ...y].every(
-      ({ text }) => text.length * fontScale <= MAX_PAIRED_LENGTH,
-    );
+    const fitsSideBySide = [...x, ...y].every(({ text }) => text.length <= maxPairedLength);
     const labels = listSummaryStatistics(analysis.x, "x", "y").map(({ label }) => label);
     return (
       <>
@@ -123,11 +126,11 @@ export function SummaryTable({ analysis }: { readonly analysis: Analysis }): Rea
   }
 
   return (
-    <>
+    <Column gap="$md" onLayout={handleLayout}>
       {renderTables()}
       <Text variant="caption" color="$textSecondary" paddingHorizontal="$xs">
         {QUARTILE_METHOD_NOTE}
       </Text>
-    </>
+    </Column>
   );
 }

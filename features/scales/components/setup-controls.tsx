@@ -6,7 +6,9 @@ import { useDraft } from "@/features/scales/hooks/use-draft";
 import { SegmentedControl } from "@/shared/components/segmented-control";
 import { useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
 
-/** In a shorter window, the result is visible above the pad only without this control. */
+import { ScaleSelector } from "./scale-selector";
+
+/** In a shorter window, the result is visible above the pad only without these controls. */
 const MIN_WINDOW_HEIGHT_WITH_PAD = 760;
 
 const MODE_OPTIONS = [
@@ -15,12 +17,20 @@ const MODE_OPTIONS = [
   { value: "find", label: "Find scale" },
 ] as const;
 
-export function ModeControl(): ReactElement | null {
+interface SetupControlsProps {
+  readonly onOpenPicker: () => void;
+}
+
+/** The choice of the mode and of the scale. */
+export function SetupControls({ onOpenPicker }: SetupControlsProps): ReactElement | null {
   const mode = useDraft((draft) => draft.mode);
   const isPadOpen = useIsNumberPadOpen();
   const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_PAD;
   if (isPadOpen && isWindowShort) return null;
   return (
-    <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={changeMode} />
+    <>
+      <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={changeMode} />
+      {mode !== "find" && <ScaleSelector onPress={onOpenPicker} />}
+    </>
   );
 }
