@@ -36,7 +36,7 @@ export function LengthCard<Unit extends LengthUnit>(props: LengthCardProps<Unit>
       paddingBottom="$sm"
       borderColor={isActive ? "$primary" : "$outline"}
     >
-      <Row columnGap="$sm" flexWrap="wrap" justifyContent="space-between" marginRight={-4}>
+      <Row gap="$sm" flexWrap="wrap" justifyContent="space-between" marginRight={-4}>
         <Text variant="overline" color="$textSecondary" role="heading">
           {title}
         </Text>

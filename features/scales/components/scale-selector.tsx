@@ -31,7 +31,7 @@ export function ScaleSelector({ onPress }: { readonly onPress: () => void }): Re
             <Text variant="secondary" color="$textSecondary">
               {caption}
             </Text>
-            <Text variant="fieldFigure" fontSize={20} lineHeight={26}>
+            <Text variant="fieldFigure" fontSize={20} lineHeight={26} maxFontSizeMultiplier={1.5}>
               {scaleText}
             </Text>
           </Column>

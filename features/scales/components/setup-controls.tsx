@@ -3,8 +3,10 @@ import { useWindowDimensions } from "react-native";
 
 import { changeMode } from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
+import { useIsWideLayout } from "@/shared/components/screen";
 import { SegmentedControl } from "@/shared/components/segmented-control";
 import { useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 
 import { ScaleSelector } from "./scale-selector";
 
@@ -25,8 +27,9 @@ interface SetupControlsProps {
 export function SetupControls({ onOpenPicker }: SetupControlsProps): ReactElement | null {
   const mode = useDraft((draft) => draft.mode);
   const isPadOpen = useIsNumberPadOpen();
-  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_PAD;
-  if (isPadOpen && isWindowShort) return null;
+  const isWideLayout = useIsWideLayout();
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_PAD * useFontScale();
+  if (isPadOpen && isWindowShort && !isWideLayout) return null;
   return (
     <>
       <SegmentedControl label="Mode" options={MODE_OPTIONS} value={mode} onChange={changeMode} />

@@ -51,10 +51,10 @@ export function EditorControls(): ReactElement {
       />
       <Row columnGap="$sm" paddingLeft="$xs">
         <Column flex={1}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {name ?? "Untitled set"}
           </Text>
-          <Text variant="caption" color="$textSecondary">
+          <Text variant="caption" color="$textSecondary" maxFontSizeMultiplier={1.5}>
             {status.join(" · ")}
           </Text>
         </Column>

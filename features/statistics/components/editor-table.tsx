@@ -27,6 +27,7 @@ import { formatTextParts } from "@/shared/format/format-number";
 import { FieldViewport } from "@/shared/forms/field-viewport";
 import { focusField, useIsNumberPadOpen } from "@/shared/forms/number-pad-store";
 import { openScreen } from "@/shared/navigation/open-screen";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { EditorRow } from "./editor-row";
@@ -41,7 +42,7 @@ function EmptyTableHint(): ReactElement | null {
   const kind = useWorkingSet((set) => set.kind);
   const isEmpty = useWorkingSet(({ rows }) => rows.length === 0);
   const isPadOpen = useIsNumberPadOpen();
-  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_ICON;
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_ICON * useFontScale();
   if (!isEmpty || isPadOpen) return null;
   return (
     <Column alignItems="center" gap="$sm" padding="$lg" paddingTop={hasIcon ? "$xl" : "$lg"}>
@@ -96,10 +97,10 @@ function IncompleteRowsBar({ focusCell }: { readonly focusCell: FocusCell }): Re
         borderColor="$outline"
       >
         <Icon name="alert-outline" size={18} color="accentText" />
-        <Text variant="secondary" color="$accentText" flex={1}>
+        <Text variant="secondary" color="$accentText" flex={1} maxFontSizeMultiplier={1.5}>
           {message}
         </Text>
-        <Text variant="label" color="$primary">
+        <Text variant="label" color="$primary" maxFontSizeMultiplier={1.5}>
           Show
         </Text>
       </Row>

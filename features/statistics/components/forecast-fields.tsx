@@ -71,7 +71,7 @@ function ForecastRow({ variable, regression, xSummary }: ForecastRowProps): Reac
   // The input and its answer stand side by side, so that the pad never covers the answer.
   return (
     <Column gap="$xs" paddingHorizontal="$lg" paddingVertical="$md">
-      <Row gap="$sm" aria-hidden>
+      <Row gap="$sm" alignItems="flex-end" aria-hidden>
         <Text variant="secondary" color="$textSecondary" flex={1} flexBasis={0}>
           If {variable} is
         </Text>
