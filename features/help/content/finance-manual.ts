@@ -62,6 +62,7 @@ export const AMORTIZATION_PAGE: ManualPage = {
     "Leave **Payment** blank to have it calculated. Set the **First payment date** to date the rows.",
     "Add **Extra payments** to see the interest and time that they save.",
     "Tap **Solve** to open the schedule, then **Export PDF** or **Export CSV** to share it.",
+    "Solve another loan and tap **Compare** to see the difference in total interest.",
   ],
   mistakes: [
     {

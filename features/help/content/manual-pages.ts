@@ -52,6 +52,7 @@ const SCALE_PAGE: ManualPage = {
   steps: [
     "Choose the drawing's scale. If it is not listed, tap + at the top for a **New custom scale**.",
     "Under **On the drawing**, enter the length that you measured, and its unit. The real length appears as you type.",
+    "For a series of dimensions, press the Next key after each. The latest ten stay listed.",
     "Tap **Swap direction**, the round button, to find how long to draw a real length.",
     "Use **Area** for a rectangle, and **Find scale** when you know one real length on the print.",
   ],
