@@ -84,8 +84,8 @@ test.each(TOOL_KINDS)("the services give the stated answer of the %s example", (
 async function tryExample(tool: ToolKind): Promise<void> {
   await renderApp();
   await tap("More", "Manual");
-  // By role, because the Calculator and Scales tabs have the same labels as their rows.
-  fireEvent.press(screen.getByRole("button", { name: TOOL_CATALOG[tool].title }));
+  // The first match is the row; the Calculator and Scales tabs have the same labels.
+  fireEvent.press(screen.getAllByRole("button", { name: TOOL_CATALOG[tool].title })[0]);
   await flushUpdates();
   await tap("Try it");
 }
