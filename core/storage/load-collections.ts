@@ -1,8 +1,8 @@
 import { type DocumentText, openDatabase, UNREADABLE } from "./database";
 import type { PersistedCollection } from "./persisted-collection";
-import { JOURNAL_NAME, readJournal, removeJournal } from "./restore-journal";
+import { createJournalPruner, JOURNAL_NAME, readJournal } from "./restore-journal";
 import { showFaultToast, type StorageFault, useStorageFaults } from "./storage-faults";
-import { flushWrites, queueAfterWrites, resetWriteQueue, runExclusively } from "./write-queue";
+import { flushWrites, observeWrites, resetWriteQueue, runExclusively } from "./write-queue";
 
 interface StoredState {
   readonly documents: ReadonlyMap<string, DocumentText>;
@@ -31,7 +31,11 @@ export async function reloadCollections(
     if (type !== null) faults.push({ label, type });
     if (restoredText !== undefined) collection.queueSave();
   }
-  if (state?.documents.has(JOURNAL_NAME)) queueAfterWrites(removeJournal);
+  const journalText = state?.documents.get(JOURNAL_NAME);
+  if (typeof journalText === "string") {
+    const writableNames = collections.filter((kind) => !kind.isReadOnly()).map(({ name }) => name);
+    observeWrites(createJournalPruner(journalText, writableNames));
+  }
 
   useStorageFaults.setState(faults, true);
   showFaultToast(faults);

@@ -35,6 +35,8 @@ export interface PersistedCollection {
   readonly serialize: () => string;
   /** True when the stored document could not be opened and must not be replaced. */
   readonly isReadOnly: () => boolean;
+  /** Call before an explicit save. When the kind is read-only, tells the user and returns false. */
+  readonly ensureWritable: () => boolean;
   readonly queueSave: (delayMs?: number) => void;
 }
 
@@ -48,6 +50,8 @@ interface StateAdapter<T> {
 interface Collection extends PersistedCollection {
   /** Has `text` copied to a document of its own before the next write. */
   readonly preserveDamagedText: (text: string) => void;
+  /** Makes the kind read-only until the next load. */
+  readonly markUnreadable: () => void;
 }
 
 /** The fault handling that values, lists and large values share. */
@@ -64,6 +68,7 @@ export function createCollection<T>(
   }
 
   const writer: Writer = {
+    name,
     serialize,
     async write() {
       if (damagedText !== null) {
@@ -74,12 +79,18 @@ export function createCollection<T>(
     },
   };
 
+  function ensureWritable(): boolean {
+    if (readOnlyFault !== null) showFaultToast([{ label, type: readOnlyFault }]);
+    return readOnlyFault === null;
+  }
+
   return {
     name,
     label,
     version,
     serialize,
     isReadOnly: () => readOnlyFault !== null,
+    ensureWritable,
 
     inspect(text) {
       const { fault, parsed } = decodeDocument(text, version, parseData);
@@ -101,12 +112,16 @@ export function createCollection<T>(
         queueWrite(writer, delayMs);
       } else if (!hasReportedReadOnly) {
         hasReportedReadOnly = true;
-        showFaultToast([{ label, type: readOnlyFault }]);
+        ensureWritable();
       }
     },
 
     preserveDamagedText(text) {
       damagedText = text;
+    },
+
+    markUnreadable() {
+      readOnlyFault = "unreadable";
     },
   };
 }

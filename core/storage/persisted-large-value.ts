@@ -2,12 +2,13 @@ import { useEffect } from "react";
 import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
+import { readPayload } from "./database";
 import { encodeDocument, migrateData } from "./document-format";
 import { type PayloadReference, payloadReferenceSchema } from "./payload-reference";
-import { createPayload, loadPayload } from "./payloads";
+import { createPayload } from "./payloads";
 import { createCollection, type PersistedCollection } from "./persisted-collection";
 import type { PersistedValueOptions } from "./persisted-value";
-import { showFaultToast } from "./storage-faults";
+import { reportFault } from "./storage-faults";
 
 export const SAVE_DELAY_MS = 1500;
 
@@ -67,25 +68,33 @@ export function createPersistedLargeValue<T extends object>(
     },
   });
 
-  async function readValue(source: Pointer): Promise<T> {
+  /** A read that fails may succeed later, so it is not taken for damage. */
+  async function readValue(source: Pointer): Promise<T | "unreadable" | "damaged"> {
     if (source === null) return getDefault();
-    const data = await loadPayload(source.payload, z.unknown());
-    return schema.parse(migrateData(data, source.version, options));
+    const text = await readPayload(source.payload.payloadId).catch(() => undefined);
+    if (text === undefined) return "unreadable";
+    if (text === null) return "damaged";
+    try {
+      return schema.parse(migrateData(JSON.parse(text), source.version, options));
+    } catch {
+      return "damaged";
+    }
   }
 
   async function loadValue(): Promise<void> {
     if (useStore.getState().value !== null) return;
     const source = pointer;
-    const value = await readValue(source).catch(() => null);
+    const value = await readValue(source);
     // An edit or a reload during the read takes precedence.
     if (useStore.getState().value !== null) return;
     if (pointer !== source) return loadValue();
 
-    if (value === null) {
-      collection.preserveDamagedText(encodeDocument(version, JSON.stringify(source)));
-      showFaultToast([{ label, type: "damaged" }]);
-    }
-    useStore.setState({ value: value ?? getDefault() });
+    if (typeof value !== "string") return useStore.setState({ value });
+
+    if (value === "unreadable") collection.markUnreadable();
+    else collection.preserveDamagedText(encodeDocument(version, JSON.stringify(source)));
+    reportFault({ label, type: value });
+    useStore.setState({ value: getDefault() });
   }
 
   function useIsLoaded(): boolean {

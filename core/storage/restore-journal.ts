@@ -14,6 +14,7 @@ import {
   writePayload,
 } from "./database";
 import { hashText } from "./payload-reference";
+import type { WriteObserver } from "./write-queue";
 
 export const JOURNAL_NAME = "restore-journal";
 
@@ -23,7 +24,7 @@ export interface Snapshot {
   readonly payloads: ReadonlyMap<string, string>;
 }
 
-const journalSchema = z.object({
+const journalSchema = z.looseObject({
   version: z.literal(1),
   documents: z.array(z.object({ name: z.string(), payloadId: z.string() })),
 });
@@ -58,6 +59,18 @@ export async function readJournal(journalText: DocumentText): Promise<Map<string
   return documents;
 }
 
-export function removeJournal(): Promise<void> {
-  return removeDocument(JOURNAL_NAME);
+/**
+ * Returns the observer that takes each of `names` out of the journal once it is written, and removes
+ * the journal with the last. A replay then cannot undo later edits because another document failed.
+ */
+export function createJournalPruner(journalText: string, names: readonly string[]): WriteObserver {
+  const journal = journalSchema.parse(JSON.parse(journalText));
+  const pendingNames = new Set(names);
+  return async (writtenNames) => {
+    writtenNames.forEach((name) => pendingNames.delete(name));
+    const documents = journal.documents.filter(({ name }) => pendingNames.has(name));
+    if (documents.length === 0) await removeDocument(JOURNAL_NAME);
+    else await writeDocument(JOURNAL_NAME, JSON.stringify({ ...journal, documents }));
+    return documents.length === 0;
+  };
 }

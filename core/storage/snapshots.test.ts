@@ -134,3 +134,16 @@ test("a snapshot leaves out a kind that could not be read", async () => {
 
   expect([...documents.keys()]).toEqual(["rate"]);
 });
+
+test("an edit after a restore survives a restart while another restored document cannot be written", async () => {
+  const storage = await createSampleStorage(OLD_STATE);
+  storage.isWriteFailing = (key) => key === getDocumentKey("sets");
+  await restore();
+  sampleRate.setValue(42);
+  await flushWrites();
+
+  storage.isWriteFailing = () => false;
+  await restartSampleStores();
+
+  expect(await readSampleState()).toEqual({ ...NEW_STATE, rate: 42 });
+});

@@ -39,3 +39,9 @@ export function describeFaults(faults: readonly StorageFault[]): string[] {
 export function showFaultToast(faults: readonly StorageFault[]): void {
   if (faults.length > 0) showErrorToast(describeFaults(faults).join(" "));
 }
+
+/** Adds a fault that was found after launch, and tells the user. */
+export function reportFault(fault: StorageFault): void {
+  useStorageFaults.setState((faults) => [...faults, fault], true);
+  showFaultToast([fault]);
+}

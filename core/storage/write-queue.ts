@@ -1,15 +1,21 @@
-import { showErrorToast } from "@/core/feedback/toast";
+import { showErrorToast, showToast } from "@/core/feedback/toast";
 
 import { removeOrphanPayloads } from "./database";
 import { findPayloadIds } from "./payload-reference";
 
 export const RETRY_DELAY_MS = 5000;
 
+const FAILURE_MESSAGE = "Your latest changes could not be saved. Quoin will keep trying.";
+
 /** Saves one document. A writer that is queued several times runs once, with the latest state. */
 export interface Writer {
+  readonly name: string;
   readonly serialize: () => string;
   readonly write: () => Promise<void>;
 }
+
+/** Receives the names of the documents just written. Resolves to true when it needs no more. */
+export type WriteObserver = (writtenNames: readonly string[]) => Promise<boolean>;
 
 const queuedWriters = new Set<Writer>();
 const delayTimers = new Map<Writer, ReturnType<typeof setTimeout>>();
@@ -17,7 +23,7 @@ const retainedPayloadIds = new Map<string, readonly string[]>();
 let lastTask: Promise<unknown> = Promise.resolve();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let isFailing = false;
-let finishWrites: (() => Promise<void>) | null = null;
+let writeObserver: WriteObserver | null = null;
 
 /** Runs `task` after every earlier task and before every later one. */
 export function runExclusively<T>(task: () => Promise<T>): Promise<T> {
@@ -40,29 +46,26 @@ function getRetainedPayloadIds(): string[] {
 function handleOutcome(hasFailed: boolean): void {
   clearTimeout(retryTimer);
   if (hasFailed) retryTimer = setTimeout(() => void startWrites(), RETRY_DELAY_MS);
-  if (hasFailed && !isFailing) {
-    showErrorToast("Your latest changes could not be saved. Quoin will keep trying.");
-  }
+  if (hasFailed && !isFailing) showErrorToast(FAILURE_MESSAGE);
   isFailing = hasFailed;
 }
 
 async function writeQueuedDocuments(): Promise<void> {
   let hasFailed = false;
+  const writtenNames: string[] = [];
   // One failing document must not hold back the others, whose writes may free space.
   for (const writer of [...queuedWriters]) {
     queuedWriters.delete(writer);
     try {
       await writer.write();
+      writtenNames.push(writer.name);
     } catch {
       queuedWriters.add(writer);
       hasFailed = true;
     }
   }
   try {
-    if (finishWrites && !hasFailed) {
-      await finishWrites();
-      finishWrites = null;
-    }
+    if (await writeObserver?.(writtenNames)) writeObserver = null;
     await removeOrphanPayloads(getRetainedPayloadIds());
   } catch {
     hasFailed = true;
@@ -88,9 +91,15 @@ export function queueWrite(writer: Writer, delayMs = 0): void {
   }
 }
 
-/** Runs `task` once, as soon as every queued document has been written. */
-export function queueAfterWrites(task: () => Promise<void>): void {
-  finishWrites = task;
+/** Calls `observer` after each run of the queue, until it is done. */
+export function observeWrites(observer: WriteObserver): void {
+  writeObserver = observer;
+}
+
+/** Confirms an explicit save, unless writes are failing. A new failure replaces the confirmation. */
+export function showSavedToast(itemName: string): void {
+  if (isFailing) showErrorToast(FAILURE_MESSAGE);
+  else showToast({ message: `Saved “${itemName}”` });
 }
 
 /** Keeps the payloads that the JSON `text` refers to, until the next call for `owner`. */
@@ -112,6 +121,6 @@ export function resetWriteQueue(): void {
   [...delayTimers.keys()].forEach(cancelDelay);
   queuedWriters.clear();
   retainedPayloadIds.clear();
-  finishWrites = null;
+  writeObserver = null;
   handleOutcome(false);
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { MAX_CASH_FLOW_ROWS } from "@/config/limits";
-import { dismissToast, showToast, showUndoToast } from "@/core/feedback/toast";
+import { dismissToast, showUndoToast } from "@/core/feedback/toast";
 import { createPersistedValue } from "@/core/storage/persisted-value";
+import { showSavedToast } from "@/core/storage/write-queue";
 import { revealResult } from "@/shared/components/result-reveal";
 import { fieldValueSchema } from "@/shared/forms/field-value";
 import { closeNumberPad } from "@/shared/forms/number-pad-store";
@@ -10,7 +11,7 @@ import type { Failure } from "@/shared/forms/solver/solve-draft";
 import { toDraftStore } from "@/shared/forms/solver/solver-form";
 import { recordCalculation } from "@/shared/history/record-calculation";
 
-import { findSavedList, saveList } from "./saved-lists-store";
+import { findSavedList, saveList, savedListsCollection } from "./saved-lists-store";
 import { analyzeCashFlows, type CashFlowInputs } from "./services/analyze-cash-flows";
 import {
   BLANK_FIELDS,
@@ -124,14 +125,18 @@ export function validateDraft(): CashFlowInputs | null {
   return null;
 }
 
-/** The current list's name, in any letter case, updates that list. Another name adds a list. */
-export function saveDraft(name: string): void {
+/**
+ * The current list's name, in any letter case, updates that list. Another name adds a list.
+ * Returns false when the save is refused.
+ */
+export function saveDraft(name: string): boolean {
   const inputs = validateDraft();
-  if (inputs === null) return;
+  if (inputs === null || !savedListsCollection.ensureWritable()) return false;
   const currentList = findSavedList(getDraft().savedListId);
   const replacedId = currentList?.name.toLowerCase() === name.toLowerCase() ? currentList.id : null;
   setDraft({ ...getDraft(), savedListId: saveList(inputs, name, replacedId), isEdited: false });
-  showToast({ message: `Saved “${name}”` });
+  showSavedToast(name);
+  return true;
 }
 
 export function hasUnsavedAmounts(): boolean {

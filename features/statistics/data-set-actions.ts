@@ -1,5 +1,6 @@
 import { MAX_DATA_POINTS } from "@/config/limits";
-import { dismissToast, showErrorToast, showToast, showUndoToast } from "@/core/feedback/toast";
+import { dismissToast, showErrorToast, showUndoToast } from "@/core/feedback/toast";
+import { showSavedToast } from "@/core/storage/write-queue";
 import { closeNumberPad } from "@/shared/forms/number-pad-store";
 import { recordCalculation } from "@/shared/history/record-calculation";
 import { openScreen } from "@/shared/navigation/open-screen";
@@ -12,6 +13,7 @@ import {
   renameSavedSet,
   saveDataSet,
   type SavedSet,
+  savedSetsCollection,
 } from "./saved-sets-store";
 import { analyzeDataSet } from "./services/analyze-data-set";
 import { createDataSet, isBlankRow, isSameDataSet } from "./services/data-set";
@@ -76,11 +78,13 @@ export async function openSavedSet(savedSet: SavedSet): Promise<void> {
   else replaceWorkingSet({ ...dataSet, name: savedSet.name, savedSetId: savedSet.id });
 }
 
-/** Saves over the set `savedSetId`, or as a new set. */
-export function saveWorkingSetAs(name: string, savedSetId: string | null = null): void {
+/** Saves over the set `savedSetId`, or as a new set. Returns false when the save is refused. */
+export function saveWorkingSetAs(name: string, savedSetId: string | null = null): boolean {
+  if (!savedSetsCollection.ensureWritable()) return false;
   const id = saveDataSet(getWorkingSet(), name, savedSetId);
   setWorkingSet((previous) => ({ ...previous, name, savedSetId: id, isModified: false }));
-  showToast({ message: `Saved “${name}”` });
+  showSavedToast(name);
+  return true;
 }
 
 /** Saves over the set that is open, or asks for a name. */
@@ -88,8 +92,7 @@ export function saveWorkingSet(onSaved?: () => void): void {
   closeNumberPad();
   const savedSet = findSavedSet(getWorkingSet().savedSetId);
   if (savedSet === undefined) return openDialog({ type: "save", onSaved });
-  saveWorkingSetAs(savedSet.name, savedSet.id);
-  onSaved?.();
+  if (saveWorkingSetAs(savedSet.name, savedSet.id)) onSaved?.();
 }
 
 export function renameSet(id: string, name: string): void {

@@ -14,6 +14,7 @@ export interface StorageDouble {
   /** Every write after this many more fails. Zero is a stopped process or a broken disk. */
   remainingWriteCount: number;
   isReadFailing: (key: string) => boolean;
+  isWriteFailing: (key: string) => boolean;
   getWriteDelayMs: () => number;
   getTotalBytes: () => number;
   getPayloadKeys: () => string[];
@@ -45,6 +46,7 @@ export function installStorageDouble(): StorageDouble {
     capacityBytes: MAX_DATABASE_BYTES,
     remainingWriteCount: Infinity,
     isReadFailing: () => false,
+    isWriteFailing: () => false,
     getWriteDelayMs: () => 0,
     getTotalBytes: () => [...values.keys()].reduce((sum, key) => sum + getByteCount(key), 0),
     getPayloadKeys: () => [...values.keys()].filter(isPayloadKey),
@@ -55,7 +57,9 @@ export function installStorageDouble(): StorageDouble {
   }
 
   function commitWrite(key: string): void {
-    if (storage.remainingWriteCount === 0) throw new Error("disk I/O error");
+    if (storage.remainingWriteCount === 0 || storage.isWriteFailing(key)) {
+      throw new Error("disk I/O error");
+    }
     storage.remainingWriteCount--;
     storage.writtenKeys.push(key);
   }

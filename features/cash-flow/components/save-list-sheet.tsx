@@ -23,8 +23,7 @@ export function SaveListSheet({ isOpen, onClose, onSaved }: SaveListSheetProps):
       takenNames={otherLists.map((list) => list.name)}
       onSubmit={(name) => {
         onClose();
-        saveDraft(name);
-        onSaved?.();
+        if (saveDraft(name)) onSaved?.();
       }}
       onClose={onClose}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { showToast } from "@/core/feedback/toast";
+import { showSavedToast } from "@/core/storage/write-queue";
 import type { NamedScale } from "@/features/scales/services/scale-snapshot";
 import { addCustomScale, customScalesStore, updateCustomScale } from "@/features/scales/store";
 import type { CustomScale } from "@/features/scales/validators";
@@ -22,10 +22,11 @@ export function CustomScaleSheet({ isOpen, scale, onClose }: CustomScaleSheetPro
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function saveScale(newScale: NamedScale): void {
+    if (!customScalesStore.collection.ensureWritable()) return;
     onClose();
     if (scale) updateCustomScale(scale, newScale);
     else addCustomScale(newScale);
-    showToast({ message: `Saved “${newScale.name}”` });
+    showSavedToast(newScale.name);
   }
 
   return (

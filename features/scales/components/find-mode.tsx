@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { showToast } from "@/core/feedback/toast";
+import { showSavedToast } from "@/core/storage/write-queue";
 import { changeMode, editFields, recordFinishedEntry } from "@/features/scales/draft-actions";
 import { useDraft } from "@/features/scales/hooks/use-draft";
 import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
@@ -97,12 +97,13 @@ function measureWithScale(scale: ScaleSnapshot): void {
 }
 
 function saveFoundScale(ratio: number): void {
+  if (!customScalesStore.collection.ensureWritable()) return;
   const names = customScalesStore.getValue().map(({ name }) => name);
   const fields = scalesDraftStore.getValue().find;
   const scale = toMeasuredScale(fields, ratio, names, getSettings().separator);
   changeMode("length");
   addCustomScale(scale);
-  showToast({ message: `Saved “${scale.name}”` });
+  showSavedToast(scale.name);
 }
 
 export function FindResults(): ReactElement {

@@ -93,8 +93,7 @@ export function DataSetSheets(): ReactElement {
         onClose={closeDialog}
         onSubmit={(name) => {
           closeDialog();
-          saveWorkingSetAs(name);
-          save?.onSaved?.();
+          if (saveWorkingSetAs(name)) save?.onSaved?.();
         }}
       />
       <NameSheet
