@@ -83,3 +83,16 @@ test("an amount displayed with either separator is read back with either separat
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test.each([
+  ["€ 1.500,-", 1500],
+  ["1.500,–", 1500],
+  ["CHF 1'200.–", 1200],
+  ["499,- kr", 499],
+  ["-499,--", -499],
+])("the dash for zero decimals in %j is not a sign", (text, expected) => {
+  expect(SEPARATORS.map((separator) => parseLocalizedNumber(text, separator))).toEqual([
+    expected,
+    expected,
+  ]);
+});

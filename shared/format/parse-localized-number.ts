@@ -98,7 +98,8 @@ export function parseLocalizedNumber(text: string, separator: Separator): number
   if (parts === null) return null;
 
   const [, prefix, digits, suffix] = parts;
-  const sign = parseSign(prefix, suffix);
+  // In the price "1.500,-" the dash stands for zero decimals, and is not a sign.
+  const sign = parseSign(prefix, /[.,]$/.test(digits) ? suffix.replace(/^-+/, "") : suffix);
   const magnitude =
     parseDigits(digits, separator) ?? parseDigits(digits, OTHER_SEPARATOR[separator]);
   if (sign === null || magnitude === null || !Number.isFinite(magnitude)) return null;

@@ -3,7 +3,8 @@ import { parseLocalizedNumber } from "@/shared/format/parse-localized-number";
 /** `invalid` is a value that cannot be read ("12kg", "1O5", "N/A"), as opposed to a name. */
 export type CellKind = "empty" | "number" | "invalid" | "text";
 
-const MISSING_VALUE = /^(?:n\/?a|nan|null|none|-?inf(?:inity)?|[-–—?.]+|#[a-z/0]+[!?]|#n\/a)$/i;
+const MISSING_VALUE =
+  /^(?:n\/?a|nan|null|none|-?inf(?:inity)?|[$€£¥]? *[-–—?.]+ *[$€£¥]?|#[a-z/0]+[!?]|#n\/a)$/i;
 const MALFORMED_NUMBER =
   /^[-−+<>~]?\.?\d[\d.,]*(?:[a-z][-+]?\d[\d.,]*| ?[a-z°]{1,3})?$|^[０-９．，－]+$/i;
 const DOTTED_DATE = /^\d{1,4}\.\d{1,2}\.\d{1,4}$/;

@@ -4,7 +4,8 @@ import { ROW_NUMBER_HEADER, type TableColumn, type TableRow } from "./table";
 /** Column contents are judged by this many rows at the end, where no title interferes. */
 const SAMPLE_ROW_COUNT = 50;
 const TRAILING_VALUE = /(?:^| )(?!(?:19|20)\d\d$)-?\d[\d.,]*$/;
-const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|mean|average|summe|gesamt):?$/i;
+const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum|summe|gesamt):?$/i;
+const AVERAGE_LABEL = /^(?:mean|average):?$/i;
 
 export function getColumnIndexes(rows: readonly TableRow[]): number[] {
   const columnCount = rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
@@ -69,6 +70,41 @@ export function findFirstDataRow(rows: readonly TableRow[]): number {
   return index;
 }
 
-export function isTotalRow(row: TableRow): boolean {
-  return TOTAL_LABEL.test(row.cells.find(Boolean) ?? "");
+function hasLabel(row: TableRow, label: RegExp): boolean {
+  return label.test(row.cells.find(Boolean) ?? "");
+}
+
+/**
+ * Returns the rows after the first that total others. "Average" counts only below the data, since
+ * among it the word can be a category, as between "Good" and "Poor".
+ */
+export function findTotalRows(rows: readonly TableRow[]): TableRow[] {
+  const isSummary = (row: TableRow): boolean =>
+    hasLabel(row, TOTAL_LABEL) || hasLabel(row, AVERAGE_LABEL);
+  let endIndex = rows.length;
+  while (endIndex > 1 && isSummary(rows[endIndex - 1])) endIndex -= 1;
+  return rows.filter(
+    (row, index) => index >= endIndex || (index > 0 && hasLabel(row, TOTAL_LABEL)),
+  );
+}
+
+/**
+ * Returns the first line with an empty row between two data rows, or with an empty cell between the
+ * values of a single row. An empty row beside a total is not a gap.
+ */
+export function findGapLineNumber(
+  rows: readonly TableRow[],
+  totalRows: ReadonlySet<TableRow>,
+): number | null {
+  if (rows.length - totalRows.size === 1) {
+    const { lineNumber, cells } = rows[0];
+    const emptyIndex = cells.indexOf("", cells.findIndex(isValueCell));
+    return emptyIndex !== -1 && cells.slice(emptyIndex).some(Boolean) ? lineNumber : null;
+  }
+  for (let index = 1; index < rows.length; index += 1) {
+    const expectedLineNumber = rows[index - 1].lineNumber + 1;
+    if (rows[index].lineNumber === expectedLineNumber) continue;
+    if (!totalRows.has(rows[index - 1]) && !totalRows.has(rows[index])) return expectedLineNumber;
+  }
+  return null;
 }

@@ -39,3 +39,35 @@ test("a skipped total is reported", () => {
     notes: ["Skipped line 3 (totals)."],
   });
 });
+
+test.each([
+  ["an empty line", "-1000\n\n500\n700", "Line 2 has a gap"],
+  ["an empty cell in a row", "-1000\t\t500\t700", "Line 1 has a gap"],
+  ["an accounting dash in the first line", " $ -  \n$500\n$700", "Line 1: “$ -” is not a number"],
+  ["a year without its amount", "Year,Amount\n2025,500\n2026,\n2027,900", "the value is missing"],
+  ["years with a jump", "Year,Amount\n1,500\n2,700\n3,900\n5,400", "has 2 numbers"],
+  ["spaced years and amounts", "Year Amount\n1 500\n2 700\n3 900", "could be one amount"],
+])("%s is refused, not read as other amounts", (_name, text, expectedError) => {
+  expect(readAmountColumn(text, "period", 100)).toMatchObject({
+    error: expect.stringContaining(expectedError),
+  });
+});
+
+test("empty lines around the amounts and before a total are not gaps", () => {
+  expect(readAmountColumn("\nToday\t-10\nLater\t15\n\nTotal\t5\n\n", "period", 100)).toMatchObject({
+    amounts: [-10, 15],
+  });
+});
+
+test("a subtotal among the amounts is skipped and reported", () => {
+  expect(readAmountColumn("Al\t5\nBo\t7\nSubtotal\t12\nCy\t9\nTotal\t21", "period", 100)).toEqual({
+    amounts: [5, 7, 9],
+    notes: ["Skipped lines 3, 5 (totals)."],
+  });
+});
+
+test("a row labelled Average among the amounts is data", () => {
+  expect(readAmountColumn("Good\t5\nAverage\t7\nPoor\t9", "period", 100)).toMatchObject({
+    amounts: [5, 7, 9],
+  });
+});

@@ -28,6 +28,24 @@ function findAmountColumn(table: Table): TableColumn {
   );
 }
 
+/** Skipping an empty period would move every later amount one period earlier. */
+function checkNoGap({ gapLineNumber }: Table): void {
+  if (gapLineNumber === null) return;
+  throw new TableError(
+    `Line ${gapLineNumber} has a gap. Enter 0 for a period without a cash flow, or close the gap.`,
+  );
+}
+
+/** Under the header "Year Amount", "1 500" and "2 700" are periods and amounts, not 1500 and 2700. */
+function checkSingleName({ rows }: Table, { name }: TableColumn): void {
+  const leadingNumbers = rows.map(({ cells }) => parseInt(cells[0], 10));
+  const isCounting = leadingNumbers.every((number, index) => number === leadingNumbers[0] + index);
+  if (!isCounting || !/[, ]/.test(name)) return;
+  throw new TableError(
+    `Line ${rows[0].lineNumber} could be one amount, or a period and an amount. Copy only the amounts.`,
+  );
+}
+
 /**
  * Reads a column, or a single row, of at most `maxCount` amounts. A column of labels or of period
  * numbers may precede it.
@@ -37,17 +55,23 @@ export function readAmountColumn(
   separator: Separator,
   maxCount: number,
 ): AmountColumn | TableFailure {
-  const read = (choices: TableChoices): AmountColumn | TableFailure =>
+  const readColumn = (choices: TableChoices): AmountColumn | TableFailure =>
     catchTableError(() => {
       const table = readTable(text, { separator, maxRowCount: maxCount, choices });
-      const { values } = readNumberColumn(table, findAmountColumn(table).index, separator, choices);
+      const column = findAmountColumn(table);
+      const { values } = readNumberColumn(table, column.index, separator, choices);
+      checkNoGap(table);
+      if (choices.spaceRole === "number") checkSingleName(table, column);
       return { amounts: values.filter((value) => value !== undefined), notes: table.notes };
     });
 
   // One column is expected, so lines that each read as one number are amounts.
   const hasSeveralLines = /[\r\n]/.test(text.trim());
-  const result = read({});
-  return "error" in result && hasSeveralLines
-    ? read({ commaRole: "number", spaceRole: "number" })
+  const result = readColumn({});
+  const isMarkAmbiguous =
+    "error" in result &&
+    (result.resolvingChoice === "commaRole" || result.resolvingChoice === "spaceRole");
+  return isMarkAmbiguous && hasSeveralLines
+    ? readColumn({ commaRole: "number", spaceRole: "number" })
     : result;
 }

@@ -4,7 +4,13 @@ import { formatNumber } from "@/shared/format/format-number";
 
 import { getCellKind, isUnreadableCell } from "./cell-kind";
 import { detectDelimiter } from "./detect-delimiter";
-import { findFirstDataRow, getColumnContent, getColumnIndexes, isTotalRow } from "./find-body";
+import {
+  findFirstDataRow,
+  findGapLineNumber,
+  findTotalRows,
+  getColumnContent,
+  getColumnIndexes,
+} from "./find-body";
 import { splitRows } from "./split-rows";
 import type { Table, TableChoices, TableRow } from "./table";
 import { TableError } from "./table-error";
@@ -113,6 +119,12 @@ function describeSkippedRows(rows: readonly TableRow[], role: string): string[] 
   return [`Skipped ${first === last ? `line ${first}` : `lines ${first}–${last}`} (${role}).`];
 }
 
+function describeTotalRows(rows: readonly TableRow[]): string[] {
+  const isContiguous = rows.every((row, index) => row.lineNumber === rows[0].lineNumber + index);
+  if (isContiguous) return describeSkippedRows(rows, "totals");
+  return [`Skipped lines ${rows.map((row) => row.lineNumber).join(", ")} (totals).`];
+}
+
 /** Reads pasted text or a CSV, TSV or text file into columns and rows. Throws `TableError`. */
 export function readTable(rawText: string, options: ReadTableOptions): Table {
   const { separator, maxRowCount, choices } = options;
@@ -129,11 +141,11 @@ export function readTable(rawText: string, options: ReadTableOptions): Table {
   if (firstValueIndex === -1 || startIndex === allRows.length) {
     throw new TableError(`There are no numbers in line ${allRows[0].lineNumber} or below it.`);
   }
-  let endIndex = allRows.length;
-  while (endIndex > startIndex + 1 && isTotalRow(allRows[endIndex - 1])) endIndex -= 1;
+  const bodyRows = allRows.slice(startIndex);
+  const totalRows = new Set(findTotalRows(bodyRows));
 
   const header: TableRow | undefined = allRows[startIndex - 1];
-  let rows = allRows.slice(startIndex, endIndex);
+  let rows = bodyRows.filter((row) => !totalRows.has(row));
   let names = header?.cells ?? [];
   if (rows.length === 1 && names.filter(Boolean).length < 2) {
     const column = transposeRow(rows[0]);
@@ -163,11 +175,12 @@ export function readTable(rawText: string, options: ReadTableOptions): Table {
     columns,
     rows,
     delimiter,
+    gapLineNumber: findGapLineNumber(bodyRows, totalRows),
     assumptions: mayStartWithHeader ? { ...assumptions, isFirstRowHeader: false } : assumptions,
     notes: [
       ...describeSkippedRows(allRows.slice(0, Math.max(0, startIndex - 1)), "title"),
       ...describeSkippedRows(header === undefined ? [] : [header], "column names"),
-      ...describeSkippedRows(allRows.slice(endIndex), "totals"),
+      ...describeTotalRows([...totalRows]),
     ],
   };
 }

@@ -35,6 +35,8 @@ export interface Table {
   /** The data rows: no title, header, empty row or total. */
   readonly rows: readonly TableRow[];
   readonly delimiter: string | null;
+  /** The first line with an empty row, or an empty cell of a single row, between two values. */
+  readonly gapLineNumber: number | null;
   /** The choices that were made where another reading is possible. */
   readonly assumptions: TableChoices;
   /** Sentences for the user that account for every line outside `rows`. */

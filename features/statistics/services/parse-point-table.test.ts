@@ -255,3 +255,12 @@ describe("assignColumn", () => {
     expect(assignColumn(layout, "freq", 0)).toEqual({ x: 1, freq: 0 });
   });
 });
+
+test("a Frequency column beside one other column is not read as y", () => {
+  expect(parsePointTable("Value\tFrequency\n1\t3\n2\t5", "period")).toMatchObject({
+    points: [
+      { x: 1, y: undefined, freq: 3 },
+      { x: 2, y: undefined, freq: 5 },
+    ],
+  });
+});

@@ -57,11 +57,13 @@ function getDefaultMapping(columns: readonly TableColumn[]): ColumnMapping {
     (columns.length > 2 &&
       columns.every((column, index) => (column.name === "") === (index === 0)));
   const numberColumns = columns.filter((column) => column.content === "numbers");
-  const [first, second] = (numberColumns.length > 1 ? numberColumns : columns).slice(
+  const candidates = (numberColumns.length > 1 ? numberColumns : columns).slice(
     hasRowNumbers ? 1 : 0,
   );
-  const isFrequencyUnused = freq !== first.index && freq !== second?.index;
-  return { x: first.index, y: second?.index, freq: isFrequencyUnused ? freq : undefined };
+  const [first, second] = candidates.filter((column) => column.index !== freq);
+  // A frequency column with no other beside it holds the values.
+  if (first === undefined) return { x: candidates[0].index };
+  return { x: first.index, y: second?.index, freq };
 }
 
 function getLayout(table: Table, mapping: ColumnMapping | undefined): TableLayout {
