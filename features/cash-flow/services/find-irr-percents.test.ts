@@ -132,3 +132,9 @@ test("NPV changes sign between two rates exactly when an odd number of roots lie
     { seed: 3, numRuns: 300 },
   );
 });
+
+test("flows that total 0 have an IRR of exactly 0", () => {
+  const rows = Array.from({ length: 33 }, () => ({ amount: 47.12, count: 1 }));
+
+  expect(findIrrPercents({ initialFlow: -1554.96, rows })).toEqual([0]);
+});

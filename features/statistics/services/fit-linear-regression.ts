@@ -10,13 +10,15 @@ export interface LinearRegression {
   readonly intercept: number;
   /** Null when y is constant. */
   readonly correlationCoefficient: number | null;
+  /** A y of at most this magnitude on the line is round-off residue. */
+  readonly residueBound: number;
 }
 
 /** A value above this fraction of the data's spread is never taken for round-off residue. */
 const MAX_RELATIVE_RESIDUE = 1e-6;
 
-function removeResidue(value: number, errorBound: number, spread: number): number {
-  return Math.abs(value) <= Math.min(errorBound, MAX_RELATIVE_RESIDUE * spread) ? 0 : value;
+function removeResidue(value: number, residueBound: number): number {
+  return Math.abs(value) <= residueBound ? 0 : value;
 }
 
 /**
@@ -27,7 +29,8 @@ export function fitLinearRegression(points: readonly DataPoint[]): LinearRegress
   if (points.length < 2) return null;
   const { sampleSize, meanX, meanY, sxx, syy, sxy } = calculateCovariation(points);
   if (sxx <= 0) return null;
-  if (syy <= 0) return { slope: 0, intercept: meanY, correlationCoefficient: null };
+  if (syy <= 0)
+    return { slope: 0, intercept: meanY, correlationCoefficient: null, residueBound: 0 };
 
   const spreadX = Math.sqrt(sxx / sampleSize);
   const spreadY = Math.sqrt(syy / sampleSize);
@@ -36,14 +39,19 @@ export function fitLinearRegression(points: readonly DataPoint[]): LinearRegress
   const summationError = 2 * Number.EPSILON * Math.sqrt(points.length);
   const relativeError = summationError + 2 * Number.EPSILON * magnification;
 
-  const correlation = removeResidue(sxy / sampleSize / spreadX / spreadY, relativeError, 1);
+  const correlation = removeResidue(
+    sxy / sampleSize / spreadX / spreadY,
+    Math.min(relativeError, MAX_RELATIVE_RESIDUE),
+  );
   const slope = correlation === 0 ? 0 : sxy / sxx;
   const interceptError = relativeError * (Math.abs(meanY) + spreadY);
+  const residueBound = Math.min(interceptError, MAX_RELATIVE_RESIDUE * spreadY);
   const isPerfectFit = Math.abs(correlation) >= 1 - summationError;
   return {
     slope,
-    intercept: removeResidue(meanY - slope * meanX, interceptError, spreadY),
+    intercept: removeResidue(meanY - slope * meanX, residueBound),
     correlationCoefficient: isPerfectFit ? Math.sign(correlation) : correlation,
+    residueBound,
   };
 }
 
@@ -52,11 +60,14 @@ export function calculateSumOfProducts(points: readonly DataPoint[]): number {
   return calculateMoments(points.map(({ x, y = NaN, freq }) => ({ x: x * y, freq }))).sum;
 }
 
-export function forecastY({ slope, intercept }: LinearRegression, x: number): number {
-  return addWithoutResidue(slope * x, intercept);
+export function forecastY({ slope, intercept, residueBound }: LinearRegression, x: number): number {
+  return removeResidue(addWithoutResidue(slope * x, intercept), residueBound);
 }
 
 /** Returns the x at which the line reaches `y`, or null for a horizontal line. */
-export function forecastX({ slope, intercept }: LinearRegression, y: number): number | null {
-  return slope === 0 ? null : addWithoutResidue(y, -intercept) / slope;
+export function forecastX(
+  { slope, intercept, residueBound }: LinearRegression,
+  y: number,
+): number | null {
+  return slope === 0 ? null : removeResidue(addWithoutResidue(y, -intercept), residueBound) / slope;
 }
