@@ -42,6 +42,7 @@ export function RegisterGrid({ action, onSelect }: RegisterGridProps): ReactElem
             onPress={() => onSelect(index)}
             style={{
               flexBasis: "45%",
+              minWidth: 156,
               flexGrow: 1,
               paddingHorizontal: SPACING.md,
               borderRadius: RADII.card,

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { RADII, SPACING } from "@/config/design-tokens";
 import { NO_VALUE } from "@/shared/format/format-number";
 import { useColors } from "@/shared/theme/use-colors";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 
 import { Chip } from "./chip";
 import { Figure, type FigureContent } from "./figure";
@@ -47,6 +48,7 @@ export function ResultCard({
   children,
 }: ResultCardProps): ReactElement {
   const colors = useColors();
+  const columnBasis = useColumnBasis(figures);
   const spokenFigures = figures
     .filter((figure) => figure.text !== NO_VALUE)
     .map((figure) => `${figure.label}: ${figure.text}`);
@@ -67,7 +69,7 @@ export function ResultCard({
         <>
           <Row flexWrap="wrap" columnGap="$lg" rowGap="$xs" alignItems="flex-end">
             {figures.map((figure, index) => (
-              <Column key={index} flexGrow={1} flexBasis={getColumnBasis(figures)} gap={2}>
+              <Column key={index} flexGrow={1} flexBasis={columnBasis} gap={2}>
                 <Text variant="overline" color="$resultTextSecondary" aria-hidden>
                   {figure.label}
                 </Text>
@@ -96,9 +98,10 @@ export function ResultCard({
 }
 
 /** Returns the flex basis that lays `figures` in three, two or one columns, by their length. */
-function getColumnBasis(figures: readonly FigureContent[]): `${number}%` {
+function useColumnBasis(figures: readonly FigureContent[]): `${number}%` {
+  const isLargeText = useFontScale() > 1.3;
   const maxLength = Math.max(...figures.map(({ text }) => text.length));
-  if (figures.length === 3 && maxLength <= 11) return "25%";
+  if (figures.length === 3 && maxLength <= 11 && !isLargeText) return "25%";
   return maxLength <= 17 ? "40%" : "100%";
 }
 
@@ -117,7 +120,7 @@ function FailureMessage({ title, message }: ResultFailure): ReactElement {
 }
 
 function DetailFigures({ details }: { readonly details: readonly FigureContent[] }): ReactElement {
-  const columnBasis = getColumnBasis(details);
+  const columnBasis = useColumnBasis(details);
   return (
     <Row
       flexWrap="wrap"
