@@ -10,7 +10,6 @@ import {
   type CustomScaleFormValues,
 } from "@/features/scales/services/custom-scale-form";
 import { describeScaleExample } from "@/features/scales/services/describe-results";
-import { adaptTextToUnit } from "@/features/scales/services/edit-draft";
 import {
   DRAWING_UNITS,
   REAL_UNITS,
@@ -25,8 +24,7 @@ import { NumberField } from "@/shared/forms/number-field";
 import { closeNumberPad, focusField } from "@/shared/forms/number-pad-store";
 import { TextField } from "@/shared/forms/text-field";
 
-import { LengthCard } from "./length-card";
-import { LengthInput } from "./length-input";
+import { LengthField } from "./length-field";
 
 const KIND_OPTIONS = [
   { value: "ratio", label: "Ratio" },
@@ -136,29 +134,23 @@ function PairField({ control, name, onNext }: PairFieldProps): ReactElement {
   const { field: unit } = useController({ control, name: unitName });
   const errorMessage = fieldState.error?.message;
 
-  function changeUnit(newUnit: LengthUnit): void {
-    field.onChange(adaptTextToUnit(field.value, unit.value, newUnit));
+  function changeLength(text: string, newUnit: LengthUnit): void {
+    field.onChange(text);
     unit.onChange(newUnit);
   }
 
   return (
-    <LengthCard<LengthUnit>
+    <LengthField<LengthUnit>
+      id={toFieldId(name)}
       title={title}
-      fieldIds={[toFieldId(name)]}
+      label={label}
       units={units}
       unit={unit.value}
-      onUnitChange={changeUnit}
-    >
-      <LengthInput
-        id={toFieldId(name)}
-        label={label}
-        text={field.value}
-        unit={unit.value}
-        error={errorMessage === undefined ? undefined : { error: errorMessage }}
-        onChange={field.onChange}
-        onNext={onNext}
-      />
-    </LengthCard>
+      text={field.value}
+      error={errorMessage === undefined ? undefined : { error: errorMessage }}
+      onChange={changeLength}
+      onNext={onNext}
+    />
   );
 }
 

@@ -6,7 +6,6 @@ import { useDraft } from "@/features/scales/hooks/use-draft";
 import { useFormatParts } from "@/features/scales/hooks/use-format-parts";
 import { describeFoundScale, describePrintSize } from "@/features/scales/services/describe-results";
 import { describeScale } from "@/features/scales/services/describe-scale";
-import { adaptTextToUnit } from "@/features/scales/services/edit-draft";
 import { evaluateFindFields } from "@/features/scales/services/evaluate-fields";
 import { DRAWING_UNITS, REAL_UNITS } from "@/features/scales/services/length-units";
 import { toMeasuredScale } from "@/features/scales/services/to-measured-scale";
@@ -21,8 +20,7 @@ import { Button, ButtonRow } from "@/shared/components/button";
 import { focusField } from "@/shared/forms/number-pad-store";
 import { getSettings } from "@/stores/settings-store";
 
-import { LengthCard } from "./length-card";
-import { LengthInput } from "./length-input";
+import { LengthField } from "./length-field";
 import { ScaleResult } from "./scale-result";
 
 const MEASURED_ID = "scales-measured";
@@ -42,51 +40,29 @@ export function FindFields(): ReactElement {
   const { errors } = evaluateFindFields(fields);
   return (
     <>
-      <LengthCard
+      <LengthField
+        id={MEASURED_ID}
         title="On the print"
-        fieldIds={[MEASURED_ID]}
+        label="Measured length"
         units={DRAWING_UNITS}
         unit={measuredUnit}
-        onUnitChange={(unit) =>
-          editFields("find", {
-            measuredUnit: unit,
-            measuredLength: adaptTextToUnit(measuredLength, measuredUnit, unit),
-          })
-        }
-      >
-        <LengthInput
-          id={MEASURED_ID}
-          label="Measured length"
-          text={measuredLength}
-          unit={measuredUnit}
-          error={errors.measuredLength}
-          onChange={(text) => editFields("find", { measuredLength: text })}
-          onNext={() => focusField(REAL_ID)}
-          onEndEntry={recordFinishedEntry}
-        />
-      </LengthCard>
-      <LengthCard
+        text={measuredLength}
+        error={errors.measuredLength}
+        onChange={(text, unit) => editFields("find", { measuredLength: text, measuredUnit: unit })}
+        onNext={() => focusField(REAL_ID)}
+        onEndEntry={recordFinishedEntry}
+      />
+      <LengthField
+        id={REAL_ID}
         title="Known real length"
-        fieldIds={[REAL_ID]}
+        label="Known real length"
         units={REAL_UNITS}
         unit={realUnit}
-        onUnitChange={(unit) =>
-          editFields("find", {
-            realUnit: unit,
-            realLength: adaptTextToUnit(realLength, realUnit, unit),
-          })
-        }
-      >
-        <LengthInput
-          id={REAL_ID}
-          label="Known real length"
-          text={realLength}
-          unit={realUnit}
-          error={errors.realLength}
-          onChange={(text) => editFields("find", { realLength: text })}
-          onEndEntry={recordFinishedEntry}
-        />
-      </LengthCard>
+        text={realLength}
+        error={errors.realLength}
+        onChange={(text, unit) => editFields("find", { realLength: text, realUnit: unit })}
+        onEndEntry={recordFinishedEntry}
+      />
     </>
   );
 }

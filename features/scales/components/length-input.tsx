@@ -13,7 +13,7 @@ import { useIsFieldActive } from "@/shared/forms/number-pad-store";
 import { UNIT_NAMES } from "./length-card";
 import { LENGTH_EDITORS } from "./length-editors";
 
-interface LengthInputProps extends Pick<
+export interface LengthInputProps extends Pick<
   NumberInputProps,
   "id" | "label" | "onNext" | "onEndEntry"
 > {
