@@ -8,34 +8,51 @@ import {
   AnalysisScreen,
 } from "@/features/statistics/components/analysis-screen";
 import { ForecastFields } from "@/features/statistics/components/forecast-fields";
+import type { Analysis } from "@/features/statistics/services/analyze-data-set";
 import { useIsWideLayout } from "@/shared/components/screen";
 import { ScrollContent } from "@/shared/components/scroll-content";
 
-/** On a phone, this keeps the whole chart visible under the result card. */
-const PHONE_CHART_HEIGHT_FRACTION = 0.26;
+/** Of the window's height. Each keeps the whole chart and the result card in view. */
+const CHART_HEIGHT_FRACTIONS = { phone: 0.26, portraitTablet: 0.34, landscapeTablet: 0.56 };
 const MIN_CHART_HEIGHT = 160;
-const TABLET_CHART_HEIGHT = 460;
+
+function usePlotLayout(): keyof typeof CHART_HEIGHT_FRACTIONS {
+  const { width, height } = useWindowDimensions();
+  if (!useIsWideLayout()) return "phone";
+  return width > height ? "landscapeTablet" : "portraitTablet";
+}
+
+function PlotContent({ analysis }: { readonly analysis: Analysis }): ReactElement {
+  const layout = usePlotLayout();
+  const chartHeight = Math.round(useWindowDimensions().height * CHART_HEIGHT_FRACTIONS[layout]);
+  const result = <AnalysisCard analysis={analysis} />;
+  const chart = (
+    <AnalysisChart analysis={analysis} height={Math.max(MIN_CHART_HEIGHT, chartHeight)} />
+  );
+  const details = (
+    <>
+      <ForecastFields analysis={analysis} />
+      <AnalysisExportButtons analysis={analysis} />
+    </>
+  );
+
+  return layout === "landscapeTablet" ? (
+    <ScrollContent result={result} details={details}>
+      {chart}
+    </ScrollContent>
+  ) : (
+    <ScrollContent>
+      {result}
+      {chart}
+      {details}
+    </ScrollContent>
+  );
+}
 
 export function PlotScreen(): ReactElement {
-  const phoneChartHeight = Math.round(useWindowDimensions().height * PHONE_CHART_HEIGHT_FRACTION);
-  const chartHeight = useIsWideLayout()
-    ? TABLET_CHART_HEIGHT
-    : Math.max(MIN_CHART_HEIGHT, phoneChartHeight);
   return (
     <AnalysisScreen defaultTitle="Plot">
-      {(analysis) => (
-        <ScrollContent
-          result={<AnalysisCard analysis={analysis} />}
-          details={
-            <>
-              <ForecastFields analysis={analysis} />
-              <AnalysisExportButtons analysis={analysis} />
-            </>
-          }
-        >
-          <AnalysisChart analysis={analysis} height={chartHeight} />
-        </ScrollContent>
-      )}
+      {(analysis) => <PlotContent analysis={analysis} />}
     </AnalysisScreen>
   );
 }
