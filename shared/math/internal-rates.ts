@@ -30,17 +30,39 @@ function estimateRoundingError({ x, inflowDuration, outflowDuration }: Sample): 
   return 4 * Number.EPSILON * (1 + Math.abs(x) * (inflowDuration + outflowDuration));
 }
 
+function sumDurationChanges(lower: Sample, upper: Sample): number {
+  return (
+    Math.abs(upper.inflowDuration - lower.inflowDuration) +
+    Math.abs(upper.outflowDuration - lower.outflowDuration)
+  );
+}
+
 /**
- * Tells whether an interval may hold a root that the signs at its ends do not reveal. Each duration
- * is monotonic in x, so the ends bound the slope, and the slope bounds the value.
+ * Bounds the slope on an interval in two ways. Each duration is monotonic in x, so its ends bound
+ * it. A duration's derivative is the variance of the flows' periods, which changes by a factor of at
+ * most e^(`periodSpan` × width); that bounds the slope's distance from its values at the ends, and
+ * is the tighter bound on the short intervals around a multiple root.
  */
-function mayHideRoot(lower: Sample, upper: Sample): boolean {
+function boundSlope(lower: Sample, upper: Sample, periodSpan: number): [number, number] {
   const minSlope =
     Math.min(lower.outflowDuration, upper.outflowDuration) -
     Math.max(lower.inflowDuration, upper.inflowDuration);
   const maxSlope =
     Math.max(lower.outflowDuration, upper.outflowDuration) -
     Math.min(lower.inflowDuration, upper.inflowDuration);
+  const exponent = periodSpan * (upper.x - lower.x);
+  if (exponent > 1) return [minSlope, maxSlope];
+
+  const deviation = (sumDurationChanges(lower, upper) * Math.expm1(exponent)) / 2;
+  return [
+    Math.max(minSlope, Math.min(lower.slope, upper.slope) - deviation),
+    Math.min(maxSlope, Math.max(lower.slope, upper.slope) + deviation),
+  ];
+}
+
+/** Tells whether an interval may hold a root that the signs at its ends do not reveal. */
+function mayHideRoot(lower: Sample, upper: Sample, periodSpan: number): boolean {
+  const [minSlope, maxSlope] = boundSlope(lower, upper, periodSpan);
   if (minSlope >= 0 || maxSlope <= 0) return false;
   if (lower.value * upper.value <= 0) return true;
 
@@ -52,10 +74,7 @@ function mayHideRoot(lower: Sample, upper: Sample): boolean {
 
 /** Tells whether the function is a straight line on an interval, to within rounding error. */
 function isLinear(lower: Sample, upper: Sample): boolean {
-  const slopeRange =
-    Math.abs(upper.inflowDuration - lower.inflowDuration) +
-    Math.abs(upper.outflowDuration - lower.outflowDuration);
-  return slopeRange * (upper.x - lower.x) <= estimateRoundingError(lower);
+  return sumDurationChanges(lower, upper) * (upper.x - lower.x) <= estimateRoundingError(lower);
 }
 
 /** Returns the x at which the slope is zero, between two close samples with opposite slopes. */
@@ -74,13 +93,17 @@ function findExtremum(evaluate: Evaluate, lower: Sample, upper: Sample): number 
 }
 
 /** Adds samples, breadth first, until no interval between neighbors hides a root. */
-function isolateRoots(evaluate: Evaluate, initialSamples: readonly Sample[]): Sample[] {
+function isolateRoots(
+  evaluate: Evaluate,
+  initialSamples: readonly Sample[],
+  periodSpan: number,
+): Sample[] {
   const samples = [...initialSamples];
   const intervals = initialSamples.slice(1).map((upper, index) => [initialSamples[index], upper]);
 
   for (let index = 0; index < intervals.length; index++) {
     const [lower, upper] = intervals[index];
-    if (!mayHideRoot(lower, upper)) continue;
+    if (!mayHideRoot(lower, upper, periodSpan)) continue;
 
     if (samples.length < MAX_SAMPLE_COUNT && !isLinear(lower, upper)) {
       const middle = evaluate((lower.x + upper.x) / 2);
@@ -141,5 +164,12 @@ export function findInternalLogRates(runs: readonly FlowRun[]): number[] {
   const samples = [evaluate(MIN_LOG_RATE), evaluate(0), evaluate(MAX_LOG_RATE)];
 
   // With one sign change the function is monotonic.
-  return collectRoots(evaluate, signChangeCount === 1 ? samples : isolateRoots(evaluate, samples));
+  if (signChangeCount === 1) return collectRoots(evaluate, samples);
+
+  // A fractional run is not a set of flows, so the bound by their variance does not apply to it.
+  const lastRun = runs[runs.length - 1];
+  const periodSpan = runs.every((run) => Number.isInteger(run.count))
+    ? lastRun.firstPeriod + lastRun.count - runs[0].firstPeriod
+    : Infinity;
+  return collectRoots(evaluate, isolateRoots(evaluate, samples, periodSpan));
 }

@@ -138,3 +138,10 @@ test("flows that total 0 have an IRR of exactly 0", () => {
 
   expect(findIrrPercents({ initialFlow: -1554.96, rows })).toEqual([0]);
 });
+
+test("a triple root away from 0 is listed once", () => {
+  // −1000 × (1 − 1.1 / (1 + r))³
+  const rows = [3300, -3630, 1331].map((amount) => ({ amount, count: 1 }));
+
+  expect(findIrrPercents({ initialFlow: -1000, rows })).toEqual([expect.closeTo(10, 3)]);
+});

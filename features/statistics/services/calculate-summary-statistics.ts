@@ -39,6 +39,12 @@ const EMPTY_SUMMARY: SummaryStatistics = {
   range: null,
 };
 
+/** Only values that are closer to each other than to 0 cancel, and need the decimal subtraction. */
+function calculateRange(min: number, max: number): number {
+  const range = max - min;
+  return range < Math.min(Math.abs(min), Math.abs(max)) ? addWithoutResidue(max, -min) : range;
+}
+
 /** Summarizes one variable of `points`, each counted `freq` times. For "y", all must have one. */
 export function calculateSummaryStatistics(
   points: readonly DataPoint[],
@@ -70,6 +76,6 @@ export function calculateSummaryStatistics(
     median,
     thirdQuartile,
     max,
-    range: addWithoutResidue(max, -min),
+    range: calculateRange(min, max),
   };
 }
