@@ -67,8 +67,11 @@ export class AppDriver {
     await this.findByLabel(fieldLabel, ":is(input,textarea)").fill(text);
   }
 
+  /** Concurrent pages share the browser's clipboard, so each page reads text of its own. */
   async setClipboard(text: string): Promise<void> {
-    await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
+    await this.page.evaluate(
+      `navigator.clipboard.readText = async () => ${JSON.stringify(text)}; 0`,
+    );
   }
 
   /** Scrolls what is under the middle of the window; a negative distance scrolls up. */

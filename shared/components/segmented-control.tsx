@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string | number>({
                 fontSize={14}
                 textAlign="center"
                 flexShrink={1}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={options.length > 3 ? 1.2 : 1.5}
                 color={isSelected ? "$text" : "$textSecondary"}
               >
                 {option.label}

@@ -9,6 +9,7 @@ import type { Option } from "@/shared/components/segmented-control";
 import { Sheet } from "@/shared/components/sheet";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { formatInputNumber, validateFieldValue, type FieldValue } from "./field-value";
@@ -37,6 +38,8 @@ export function FrequencyField<Special extends string | null = never>({
 }: FrequencyFieldProps<Special>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const numberFormat = useNumberFormat();
+  const isLargeText = useFontScale() > 1.15;
+  const hasLabel = symbol === undefined || !(isCompact || isLargeText);
   const isCount = typeof value === "number";
   const valueText = isCount
     ? formatInputNumber(value, numberFormat)
@@ -66,11 +69,11 @@ export function FrequencyField<Special extends string | null = never>({
             </Text>
           )}
           <Text color="$textSecondary" flex={1}>
-            {isCompact ? "" : label}
+            {hasLabel && label}
           </Text>
           <Text
             variant={isCount ? "fieldFigure" : "body"}
-            maxWidth="55%"
+            maxWidth={hasLabel ? "55%" : "70%"}
             marginHorizontal="$xs"
             textAlign="right"
           >
