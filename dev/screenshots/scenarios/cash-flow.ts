@@ -1,6 +1,8 @@
 import { WIDEST_FORMAT, type AppDriver, type Scenario } from "@/dev/screenshots/app-driver";
 
 const END_OF_LIST = 20_000;
+/** A drag starts from the last reported scroll offset, which the browser reports late. */
+const SCROLL_SETTLE_MS = 1000;
 
 async function openCashFlow(app: AppDriver): Promise<void> {
   await app.tap("Finance", "Cash flow");
@@ -12,12 +14,17 @@ async function saveList(app: AppDriver, name: string): Promise<void> {
   await app.tap("Save");
 }
 
-/** Holds a row's handle and moves it down by `distance`, without releasing it. */
-async function dragRow(app: AppDriver, symbol: string, distance: number): Promise<void> {
+/** Holds a row's handle and moves it most of the way to `targetSymbol`, without releasing it. */
+async function dragRow(app: AppDriver, symbol: string, targetSymbol: string): Promise<void> {
   const handle = app.findByLabel(`${symbol} options`);
+  // Near an edge of the list, a drag would scroll it.
+  await handle.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await app.page.waitForTimeout(SCROLL_SETTLE_MS);
   await handle.hover();
   const box = await handle.boundingBox();
-  if (box === null) throw new Error(`The handle of ${symbol} is not visible`);
+  const targetBox = await app.findByLabel(`${targetSymbol} options`).boundingBox();
+  if (!box || !targetBox) throw new Error(`The handle of ${symbol} or ${targetSymbol} is hidden`);
+  const distance = 0.85 * (targetBox.y - box.y);
   await app.page.mouse.down();
   await app.page.waitForTimeout(500);
   await app.page.mouse.move(box.x + box.width / 2, box.y + box.height / 2 + distance, {
@@ -63,7 +70,7 @@ export const scenarios: Scenario[] = [
       await app.tap("CF1 options");
       await app.capture("3-options");
       await app.tap("Close");
-      await dragRow(app, "CF1", 45);
+      await dragRow(app, "CF1", "CF2");
       await app.capture("4-dragging");
       await app.page.mouse.up();
       await app.findByLabel("CF2 amount", 'input[value="230,000"]').waitFor();

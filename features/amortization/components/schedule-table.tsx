@@ -11,6 +11,7 @@ import type { YearRow } from "@/features/amortization/services/group-by-year";
 import type { PaymentCalendar } from "@/features/amortization/services/payment-dates";
 import type { ScheduleRow } from "@/features/amortization/services/schedule-types";
 import { useMeasuredWidth } from "@/shared/components/use-measured-width";
+import { useFontScale } from "@/shared/theme/use-font-scale";
 import { useNumberFormat } from "@/stores/settings-store";
 
 import { ROW_INSET, TableHeader, TableRow } from "./schedule-table-rows";
@@ -63,7 +64,7 @@ export function ScheduleTable({ amortization, view, header }: ScheduleTableProps
   const isSpacious = width >= SPACIOUS_WIDTH;
   const fontScale = Math.min(
     MAX_FONT_SCALE,
-    window.fontScale * (isSpacious ? SPACIOUS_FONT_SCALE : 1),
+    useFontScale() * (isSpacious ? SPACIOUS_FONT_SCALE : 1),
   );
   const { calendar } = amortization;
   const rows = view === "year" ? amortization.yearRows : amortization.schedule.rows;
