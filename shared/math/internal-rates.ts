@@ -6,7 +6,7 @@ const MIN_LOG_RATE = -36;
 const MAX_LOG_RATE = 700;
 
 /** Bounds the time at a root of high multiplicity, where the function is flat over a wide range. */
-const MAX_SAMPLE_COUNT = 2000;
+const MAX_SAMPLE_COUNT = 1000;
 
 /** A sample has a reliable sign when its value exceeds its rounding error by this factor. */
 const RELIABLE_SIGN_FACTOR = 4;
