@@ -69,7 +69,8 @@ export const scenarios: Scenario[] = [
       await app.capture("2-two-irrs-details");
       await app.tap("CF1 options");
       await app.capture("3-options");
-      await app.tap("Close");
+      // A browser reports no layout for a row that only moves, so the drag needs a fresh mount.
+      await app.page.reload();
       await dragRow(app, "CF1", "CF2");
       await app.capture("4-dragging");
       await app.page.mouse.up();
