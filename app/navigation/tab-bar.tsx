@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useState, type ReactElement } from "react";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard, Platform, type LayoutChangeEvent } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { create } from "zustand";
 
@@ -56,6 +56,12 @@ export function TabBar({ state, navigation, insets, adSlot }: TabBarProps): Reac
   const isNumberPadOpen = useIsNumberPadOpen();
   const isKeyboardVisible = useIsKeyboardVisible();
 
+  function recordHeight({ nativeEvent }: LayoutChangeEvent): void {
+    // A bar that another screen covers can report 0; only the keyboard frees its space.
+    const { height } = nativeEvent.layout;
+    if (height > 0 || isKeyboardVisible) useBottomBarHeight.setState(height);
+  }
+
   function selectTab(route: (typeof state.routes)[number], isSelected: boolean): void {
     // The tab's stack listens for this event and returns to its root when it is already selected.
     navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -66,7 +72,7 @@ export function TabBar({ state, navigation, insets, adSlot }: TabBarProps): Reac
     <Column
       display={isNumberPadOpen || isKeyboardVisible ? "none" : "flex"}
       backgroundColor="$background"
-      onLayout={(event) => useBottomBarHeight.setState(event.nativeEvent.layout.height)}
+      onLayout={recordHeight}
     >
       <AdBanner adSlot={adSlot} />
       <Column

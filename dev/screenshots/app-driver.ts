@@ -96,8 +96,19 @@ export class AppDriver {
     throw new Error(`The app did not apply colorScheme "${colorScheme}"`);
   }
 
+  /** A browser scrolls a clipped view to reveal a focused element. A phone cannot. */
+  private async resetClippedViews(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (const element of document.querySelectorAll("div")) {
+        if (element.scrollTop > 0 && getComputedStyle(element).overflowY === "hidden")
+          element.scrollTop = 0;
+      }
+    });
+  }
+
   /** Writes the current state in both themes. */
   async capture(stateName: string): Promise<void> {
+    await this.resetClippedViews();
     for (const colorScheme of ["light", "dark"] as const) {
       await this.applyColorScheme(colorScheme);
       await this.page.screenshot({ path: `${this.pathPrefix}-${stateName}-${colorScheme}.png` });

@@ -32,11 +32,17 @@ export function widenEmptyExtent(extent: Interval): Interval {
   return [min - margin, max + margin];
 }
 
+/** A lone tick shows no scale, so it gives way to a finer step. */
+function listRoundTicks([min, max]: Interval, tickCount: number): number[] {
+  const roundTicks = ticks(min, max, tickCount);
+  return roundTicks.length >= 2 ? roundTicks : ticks(min, max, 3 * tickCount);
+}
+
 /** Chooses a domain and about `tickCount` (2 or more) ticks at multiples of 1, 2 or 5 × 10ⁿ. */
 export function createAxis(options: AxisOptions, tickCount: number): Axis {
   const extent = widenEmptyExtent(options.extent);
   const domain = options.isExtentExact ? extent : nice(extent[0], extent[1], tickCount);
-  const axisTicks = options.ticks ?? ticks(domain[0], domain[1], tickCount);
+  const axisTicks = options.ticks ?? listRoundTicks(domain, tickCount);
   return {
     domain,
     ticks: options.hasIntegerTicks ? axisTicks.filter(Number.isInteger) : axisTicks,

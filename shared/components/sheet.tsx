@@ -128,10 +128,14 @@ function SheetFrame(props: SheetProps): ReactElement {
 /** Keeps its last content while the sheet slides out, when the owner has already cleared it. */
 const SheetContent = memo(
   function SheetContent({ title, onClose, children }: SheetProps): ReactElement {
-    const insets = useSafeAreaInsets();
+    const { bottom } = useSafeAreaInsets();
+    const bottomInset = useIsNumberPadOpen() ? 0 : bottom;
     const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+    // Not animated: each frame of the sheet's resize would restart the animation.
+    const scrollToOffset = (y: number): void =>
+      scrollViewRef.current?.scrollTo({ y, animated: false });
     return (
-      <FieldViewport scrollToOffset={(y) => scrollViewRef.current?.scrollTo({ y })}>
+      <FieldViewport scrollToOffset={scrollToOffset}>
         {({ onScroll, keyboardShouldPersistTaps }) => (
           <BottomSheetScrollView
             ref={scrollViewRef}
@@ -148,7 +152,7 @@ const SheetContent = memo(
               gap="$md"
               paddingHorizontal="$lg"
               paddingTop="$xs"
-              paddingBottom={insets.bottom + SPACING.lg}
+              paddingBottom={bottomInset + SPACING.lg}
             >
               {children}
             </Column>

@@ -24,7 +24,7 @@ export const CASH_FLOW_FORMULAS: readonly Formula[] = [
   },
   {
     title: "Modified internal rate of return",
-    lines: ["MIRR = (frac{FV}{PV})^{1 ÷ N} − 1"],
+    lines: ["MIRR = (frac{FV}{PV})^{frac{1}{N}} − 1"],
     symbols: {
       MIRR: "Modified rate of return per period",
       FV: "The inflows, compounded to period N at the reinvestment rate",

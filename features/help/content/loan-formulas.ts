@@ -38,12 +38,12 @@ export const TVM_FORMULAS: readonly Formula[] = [
   },
   {
     title: "Rate per period, with other compounding",
-    lines: ["i = (1 + frac{I/YR}{100 × C/YR})^{C/YR ÷ P/YR} − 1"],
+    lines: ["i = (1 + frac{I/YR}{100 × C/YR})^{frac{C/YR}{P/YR}} − 1"],
     symbols: { ...PERIODIC_RATE, ...ANNUAL_RATE, "C/YR": "Compounding periods per year" },
   },
   {
     title: "Rate per period, with continuous compounding",
-    lines: ["i = e^{I/YR ÷ (100 × P/YR)} − 1"],
+    lines: ["i = e^{frac{I/YR}{100 × P/YR}} − 1"],
     symbols: { ...PERIODIC_RATE, ...ANNUAL_RATE, e: "The base of the natural logarithm" },
   },
   {

@@ -18,7 +18,7 @@ export const KEYPAD_FORMULAS: readonly Formula[] = [
   },
   {
     title: "Powers, roots and logarithms",
-    lines: ["sqrt{x} = x^{1 ÷ 2}", "frac{1}{x} = x^{−1}", "ln(e^{x}) = x"],
+    lines: ["sqrt{x} = x^{frac{1}{2}}", "frac{1}{x} = x^{−1}", "ln(e^{x}) = x"],
     symbols: { x: "The number on display", ...EULER_NUMBER },
     note: "For any other root, raise to its reciprocal: a cube root is the power 1 ÷ 3.",
   },
@@ -59,7 +59,7 @@ export const RATE_FORMULAS: readonly Formula[] = [
   },
   {
     title: "Nominal rate",
-    lines: ["r = m × ((1 + E)^{1 ÷ m} − 1)"],
+    lines: ["r = m × ((1 + E)^{frac{1}{m}} − 1)"],
     symbols: { ...ANNUAL_RATES, ...COMPOUNDING_COUNT },
     note: "Equivalent rates keep E and change m.",
   },

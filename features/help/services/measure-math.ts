@@ -30,9 +30,10 @@ export function getScriptShift(
   fontSize: number,
 ): number {
   const base = measureNode(node.base, fontSize);
-  return node.type === "superscript"
-    ? base.above - SUPERSCRIPT_DROP * fontSize
-    : SUBSCRIPT_RISE * fontSize - base.below;
+  if (node.type !== "superscript") return SUBSCRIPT_RISE * fontSize - base.below;
+  // A fraction as an exponent stays above the base's axis, or it would read as a factor.
+  const scriptDepth = measureRow(node.script, fontSize * SCRIPT_SCALE).below;
+  return Math.max(base.above - SUPERSCRIPT_DROP * fontSize, scriptDepth);
 }
 
 export function measureNode(node: MathNode, fontSize: number): Extent {
