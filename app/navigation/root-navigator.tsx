@@ -22,8 +22,6 @@ import { TabBar } from "./tab-bar";
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
-/** Back starts at the edge only, so that it does not compete with a swipe on a row. */
-const TAB_STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
 const TABLET_MIN_WIDTH = 600;
 
 const { ReportPreview, ...TAB_SCREENS } = SCREENS;
@@ -32,7 +30,7 @@ const { ReportPreview, ...TAB_SCREENS } = SCREENS;
 function TabStack(): ReactElement {
   const tabName = useRoute().name as TabName;
   return (
-    <Stack.Navigator initialRouteName={TAB_ROOT_ROUTES[tabName]} screenOptions={TAB_STACK_OPTIONS}>
+    <Stack.Navigator initialRouteName={TAB_ROOT_ROUTES[tabName]} screenOptions={NO_HEADER}>
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
