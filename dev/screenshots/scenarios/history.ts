@@ -3,7 +3,6 @@ import type { ToolKind } from "@/config/tool-kinds";
 import { type AppDriver, type Scenario, WIDEST_FORMAT } from "@/dev/screenshots/app-driver";
 import type { HistoryEntry } from "@/stores/history-store";
 
-
 const HOUR_MS = 3_600_000;
 const MAX_MOUNTED_ROW_COUNT = 100;
 
