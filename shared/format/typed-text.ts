@@ -38,3 +38,8 @@ export function toTypedText(value: number): string {
   const isPositional = magnitude < SCIENTIFIC_THRESHOLD && hasFewDecimals;
   return replaceAsciiSigns(isPositional ? decimal.toFixed() : decimal.toExponential());
 }
+
+/** Adds or removes the sign of one typed number, which may still be empty. */
+export function toggleTypedSign(canonical: string): string {
+  return canonical.startsWith("−") ? canonical.slice(1) : `−${canonical}`;
+}

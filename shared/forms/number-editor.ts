@@ -1,7 +1,7 @@
 import { MAX_EXPRESSION_TOKENS, MAX_INPUT_DIGITS } from "@/config/limits";
 import { MINUS_SIGN } from "@/shared/format/format-number";
 import { parseLocalizedNumber } from "@/shared/format/parse-localized-number";
-import { formatTypedText, toTypedText } from "@/shared/format/typed-text";
+import { toggleTypedSign, formatTypedText, toTypedText } from "@/shared/format/typed-text";
 
 import type { FieldEditor } from "./field-editor";
 import {
@@ -38,10 +38,6 @@ function appendDecimalMark(operand: string): string {
   return /\d/.test(operand) ? `${operand}.` : `${operand}0.`;
 }
 
-function toggleSign(operand: string): string {
-  return operand.startsWith(MINUS_SIGN) ? operand.slice(1) : MINUS_SIGN + operand;
-}
-
 function appendOperator(prefix: string, operand: string, operator: string): string {
   if (/\d/.test(operand)) {
     const tokenCount = 2 * (prefix.match(OPERATOR_PATTERN)?.length ?? 0) + 1;
@@ -55,7 +51,7 @@ function appendOperator(prefix: string, operand: string, operator: string): stri
 function applyKey(value: FieldValue, keyId: string): FieldValue {
   if (typeof value === "number" && keyId === "±") return value === 0 ? value : -value;
   const { prefix, operand } = splitLastOperand(value);
-  if (keyId === "±") return prefix + toggleSign(operand);
+  if (keyId === "±") return prefix + toggleTypedSign(operand);
   if (keyId === ".") return prefix + appendDecimalMark(operand);
   if (OPERATORS.includes(keyId)) return appendOperator(prefix, operand, keyId);
   return prefix + appendDigit(operand, keyId);

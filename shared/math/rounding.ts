@@ -3,6 +3,9 @@ import BigNumber from "bignumber.js";
 /** The number of significant decimal digits that a double always preserves. */
 export const SIGNIFICANT_DIGITS = 15;
 
+/** The most that rounding to the cent changes an amount. */
+export const HALF_CENT = 0.005;
+
 /** Rounding to `SIGNIFICANT_DIGITS` moves a value by less than this fraction of itself. */
 const TIE_TOLERANCE = 1e-14;
 

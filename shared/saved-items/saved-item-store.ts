@@ -4,6 +4,7 @@ import { z } from "zod";
 import { MAX_SAVED_NAME_LENGTH } from "@/config/limits";
 import type { CollectionOptions, PersistedCollection } from "@/core/storage/persisted-collection";
 import { createPersistedList } from "@/core/storage/persisted-list";
+import { createUniqueName } from "@/shared/forms/name-schema";
 
 /** The fields of every record that a user saves by name. */
 export const savedItemSchema = z.object({
@@ -28,17 +29,6 @@ interface SavedItemStore<Item> {
   readonly renameItem: (id: string, name: string) => void;
   /** Returns the function that undoes the deletion, under a new name if the old one is taken. */
   readonly deleteItem: (id: string) => () => void;
-}
-
-/** Returns `name`, or "name (2)", "name (3)"… if `otherItems` have it in any letter case. */
-function toUniqueName(name: string, otherItems: readonly SavedItem[]): string {
-  const takenNames = new Set(otherItems.map((item) => item.name.toLowerCase()));
-  let uniqueName = name;
-  for (let copyNumber = 2; takenNames.has(uniqueName.toLowerCase()); copyNumber++) {
-    const suffix = ` (${copyNumber})`;
-    uniqueName = name.slice(0, MAX_SAVED_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return uniqueName;
 }
 
 /** Creates a persisted list of named records. `schema` extends `savedItemSchema`. */
@@ -73,8 +63,11 @@ export function createSavedItemStore<Item extends SavedItem>(
       return () => {
         undoRemoval();
         const restoredItem = findItem(id);
-        const otherItems = getValue().filter((item) => item !== restoredItem);
-        if (restoredItem) renameItem(id, toUniqueName(restoredItem.name, otherItems));
+        if (restoredItem === undefined) return;
+        const otherNames = getValue()
+          .filter((item) => item !== restoredItem)
+          .map((item) => item.name);
+        renameItem(id, createUniqueName(restoredItem.name, otherNames, MAX_SAVED_NAME_LENGTH));
       };
     },
   };

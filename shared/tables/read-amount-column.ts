@@ -2,7 +2,7 @@ import type { Separator } from "@/config/settings-types";
 
 import { readNumberColumn } from "./read-number-column";
 import { readTable } from "./read-table";
-import type { Table, TableChoices, TableColumn } from "./table";
+import { listValueColumns, type Table, type TableChoices, type TableColumn } from "./table";
 import { catchTableError, TableError, type TableFailure } from "./table-error";
 
 interface AmountColumn {
@@ -18,9 +18,7 @@ function isCounterColumn({ rows }: Table, { index }: TableColumn): boolean {
 }
 
 function findAmountColumn(table: Table): TableColumn {
-  const columns = table.columns.filter(
-    ({ content }) => content === "numbers" || content === "mostlyText",
-  );
+  const columns = listValueColumns(table);
   if (columns.length === 1) return columns[0];
   if (columns.length === 2 && isCounterColumn(table, columns[0])) return columns[1];
   throw new TableError(

@@ -42,3 +42,8 @@ export interface Table {
   /** Sentences for the user that account for every line outside `rows`. */
   readonly notes: readonly string[];
 }
+
+/** Returns the columns that hold at least one number, or values that were meant as numbers. */
+export function listValueColumns({ columns }: Table): TableColumn[] {
+  return columns.filter(({ content }) => content === "numbers" || content === "mostlyText");
+}

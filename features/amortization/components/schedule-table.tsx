@@ -3,7 +3,7 @@ import dayjs from "dayjs";
 import { useMemo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { SPACING } from "@/config/design-tokens";
+import { MAX_FONT_SCALE, SPACING } from "@/config/design-tokens";
 import type { Amortization } from "@/features/amortization/services/amortize-loan";
 import { layOutAmounts } from "@/features/amortization/services/amount-layout";
 import type { ScheduleView } from "@/features/amortization/services/build-amortization-report";
@@ -23,7 +23,6 @@ const SHORT_DATE = { template: "MMM D, ’YY", width: 62 };
 const FULL_DATE = { template: "MMM D, YYYY", width: 74 };
 /** Past this many years, a two-digit year is ambiguous. */
 const MAX_SHORT_DATE_YEARS = 50;
-const MAX_FONT_SCALE = 2;
 /** From this width, the table has room for larger text. */
 const SPACIOUS_WIDTH = 500;
 const SPACIOUS_FONT_SCALE = 1.15;

@@ -1,4 +1,4 @@
-import type { TextPart } from "@/config/number-styles";
+import { toPlainPart } from "@/shared/format/plain-part";
 import { listPaymentOptionFields } from "@/shared/reports/payment-option-fields";
 import type { Report, ReportColumn, ReportField, ReportTable } from "@/shared/reports/report";
 import { formatReportDate } from "@/shared/reports/report-text";
@@ -26,16 +26,12 @@ const AMOUNT_COLUMNS: readonly ReportColumn[] = AMOUNT_KEYS.map((key) => ({
   style: "amount",
 }));
 
-function toPlain(value: number): TextPart {
-  return { value, style: "plain" };
-}
-
 function listLoanFields({ inputs, schedule, calendar }: Amortization): ReportField[] {
   const { paymentsPerYear, balloon } = inputs;
   const rowCount = schedule.rows.length;
   const fields: ReportField[] = [
     { label: "Annual rate", value: { value: inputs.annualRatePercent, style: "plainPercent" } },
-    { label: "Number of payments", value: toPlain(rowCount) },
+    { label: "Number of payments", value: toPlainPart(rowCount) },
     { label: "Term", value: describeDuration(rowCount, paymentsPerYear) },
     ...listPaymentOptionFields(inputs),
   ];

@@ -1,12 +1,11 @@
 import { MAX_SCHEDULE_PERIODS } from "@/config/limits";
 import { calculateFutureAnnuityFactor, calculatePresentAnnuityFactor } from "@/shared/math/annuity";
+import { HALF_CENT } from "@/shared/math/rounding";
 
 import { createCentsLedger } from "./cents-ledger";
 import { createFullPrecisionLedger } from "./full-precision-ledger";
 import { calculateLevelPayment, getPeriodicRate } from "./loan-terms";
 import type { Ledger, Schedule, ScheduleInputs, ScheduleRow } from "./schedule-types";
-
-const HALF_CENT = 0.005;
 
 /**
  * Returns the number of rows of a loan that runs its whole term. A fractional `periodCount` adds a

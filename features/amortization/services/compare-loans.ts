@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import type { TextPart } from "@/config/number-styles";
+import { HALF_CENT } from "@/shared/math/rounding";
 import type { HistoryEntry } from "@/stores/history-store";
 
 import type { Amortization } from "./amortize-loan";
-import { HALF_CENT, summarizeAmortization, toAmount } from "./describe-amortization";
+import { summarizeAmortization, toAmount } from "./describe-amortization";
 
 const MAX_COMPARED_LOANS = 5;
 

@@ -1,6 +1,6 @@
 import type { StyledNumber, TextPart } from "@/config/number-styles";
 import { describeCount } from "@/shared/format/describe-count";
-import { roundHalfAwayFromZero } from "@/shared/math/rounding";
+import { HALF_CENT, roundHalfAwayFromZero } from "@/shared/math/rounding";
 
 import type { Amortization, LoanInputs, Savings } from "./amortize-loan";
 import { calculateLevelPayment } from "./loan-terms";
@@ -11,7 +11,6 @@ export interface ScheduleNote {
   readonly parts: readonly TextPart[];
 }
 
-export const HALF_CENT = 0.005;
 /** A final payment above this multiple of the regular one gets a warning. */
 const LARGE_FINAL_PAYMENT_RATIO = 1.5;
 

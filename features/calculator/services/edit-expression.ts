@@ -1,7 +1,7 @@
 import { MAX_INPUT_DIGITS, MAX_OPEN_PARENTHESES } from "@/config/limits";
 import type { EvaluationMode } from "@/config/settings-types";
 import { MINUS_SIGN } from "@/shared/format/format-number";
-import { toTypedText } from "@/shared/format/typed-text";
+import { toggleTypedSign, toTypedText } from "@/shared/format/typed-text";
 import {
   evaluateExpression,
   isBinaryOperator,
@@ -66,7 +66,7 @@ export function appendDecimalMark(state: CalculatorState): CalculatorState {
 export function toggleSign(state: CalculatorState): CalculatorState {
   const { entry } = state;
   if (entry !== null) {
-    return { ...state, entry: entry.startsWith(MINUS_SIGN) ? entry.slice(1) : MINUS_SIGN + entry };
+    return { ...state, entry: toggleTypedSign(entry) };
   }
 
   const tokens = getCurrentTokens(state);

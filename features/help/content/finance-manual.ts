@@ -1,4 +1,6 @@
-import { toPlainPart, type ManualPage } from "./manual-page";
+import { toPlainPart } from "@/shared/format/plain-part";
+
+import { type ManualPage } from "./manual-page";
 
 const PAYMENTS_PER_YEAR_MISTAKE = {
   title: "The wrong P/YR",

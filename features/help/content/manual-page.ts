@@ -16,8 +16,3 @@ export interface ManualPage {
   readonly mistakes: readonly { readonly title: string; readonly advice: string }[];
   readonly example: WorkedExample;
 }
-
-/** A number in an example's text, which follows the user's separator. */
-export function toPlainPart(value: number): TextPart {
-  return { value, style: "plain" };
-}

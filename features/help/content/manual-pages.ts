@@ -1,4 +1,5 @@
 import type { ToolKind } from "@/config/tool-kinds";
+import { toPlainPart } from "@/shared/format/plain-part";
 
 import {
   AMORTIZATION_PAGE,
@@ -7,7 +8,7 @@ import {
   RATE_PAGE,
   TVM_PAGE,
 } from "./finance-manual";
-import { toPlainPart, type ManualPage } from "./manual-page";
+import { type ManualPage } from "./manual-page";
 import { REGRESSION_PAGE, SUMMARY_PAGE } from "./statistics-manual";
 
 const KEYPAD_PAGE: ManualPage = {

@@ -4,15 +4,12 @@ import type { FigureContent } from "@/shared/components/figure";
 import type { ResultContent } from "@/shared/components/result-card";
 import { formatTextParts, formatValue, NO_VALUE } from "@/shared/format/format-number";
 import { getInputStyle } from "@/shared/forms/field-value";
+import { getSolvedValues } from "@/shared/forms/solver/solve-draft";
 import { addWithoutResidue } from "@/shared/math/rounding";
 
-import type { PercentFieldName, PercentSolution, PercentValues } from "./percent-problem";
+import type { PercentFieldName, PercentSolution } from "./percent-problem";
 import { PERCENT_TOOL_DEFINITIONS } from "./percent-tools";
 import { solvePercent } from "./solve-percent";
-
-function getSolvedValues({ values, unknown, value }: PercentSolution): PercentValues {
-  return { ...values, [unknown]: value } as PercentValues;
-}
 
 /** Shows the answer at the chosen decimals, and an input as it was typed. */
 function toValueParts(name: PercentFieldName, value: number, isAnswer: boolean): TextPart[] {

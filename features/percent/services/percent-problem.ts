@@ -1,11 +1,16 @@
-import type { Answer, Failure, Problem, Solution } from "@/shared/forms/solver/solve-draft";
+import {
+  createNoSolutionFailure,
+  type Answer,
+  type Failure,
+  type Problem,
+  type Solution,
+} from "@/shared/forms/solver/solve-draft";
 
 import { type PercentTool, solvePercent } from "./solve-percent";
 
 export const PERCENT_FIELD_NAMES = ["base", "amount", "percent"] as const;
 
 export type PercentFieldName = (typeof PERCENT_FIELD_NAMES)[number];
-export type PercentValues = Readonly<Record<PercentFieldName, number>>;
 
 export interface PercentOptions {
   readonly tool: PercentTool;
@@ -18,7 +23,5 @@ export function solvePercentProblem({
   options,
 }: Problem<PercentFieldName, PercentOptions>): Answer | Failure {
   const evaluation = solvePercent({ ...values, ...options });
-  return "error" in evaluation
-    ? { failure: { title: "No solution for these inputs", message: evaluation.error } }
-    : evaluation;
+  return "error" in evaluation ? createNoSolutionFailure(evaluation.error) : evaluation;
 }

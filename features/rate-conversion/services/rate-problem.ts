@@ -1,4 +1,10 @@
-import type { Answer, Failure, Problem, Solution } from "@/shared/forms/solver/solve-draft";
+import {
+  createNoSolutionFailure,
+  type Answer,
+  type Failure,
+  type Problem,
+  type Solution,
+} from "@/shared/forms/solver/solve-draft";
 
 import { convertRate, type RateConversionInputs } from "./convert-rate";
 
@@ -11,10 +17,6 @@ export type RateOptions = Omit<RateConversionInputs, RateFieldName>;
 export type RateAnswer = Answer & Readonly<Record<RateFieldName, number>>;
 export type RateSolution = Solution<RateFieldName, RateOptions, RateAnswer>;
 
-function createFailure(message: string): Failure {
-  return { failure: { title: "No solution for these inputs", message } };
-}
-
 export function solveRateProblem({
   values,
   options,
@@ -23,12 +25,12 @@ export function solveRateProblem({
   const { periodsPerYear } = options;
   const minNominalPercent = periodsPerYear === "continuous" ? -Infinity : -100 * periodsPerYear;
   if (nominalRatePercent !== null && nominalRatePercent <= minNominalPercent) {
-    return createFailure("The rate loses 100% or more each period. Enter a higher rate.");
+    return createNoSolutionFailure("The rate loses 100% or more each period. Enter a higher rate.");
   }
 
   const value = convertRate({ ...values, ...options });
   if (!Number.isFinite(value)) {
-    return createFailure("The answer is too large to calculate. Enter a lower rate.");
+    return createNoSolutionFailure("The answer is too large to calculate. Enter a lower rate.");
   }
   return {
     value,

@@ -1,22 +1,12 @@
 import type { Separator } from "@/config/settings-types";
 import type { FindFields } from "@/features/scales/validators";
 import { formatTextParts } from "@/shared/format/format-number";
-import { createNameSchema } from "@/shared/forms/name-schema";
+import { createUniqueName } from "@/shared/forms/name-schema";
 import { toDecimal } from "@/shared/math/rounding";
 
 import { scaleValuesSchema } from "./custom-scale-form";
 import { describeRatio } from "./describe-scale";
 import type { NamedScale } from "./scale-snapshot";
-
-/** Returns `baseName`, or the first of "baseName (2)", "baseName (3)", ... that is free. */
-function createUniqueName(baseName: string, existingNames: readonly string[]): string {
-  const nameSchema = createNameSchema(Infinity, existingNames);
-  let name = baseName;
-  for (let suffix = 2; !nameSchema.safeParse(name).success; suffix += 1) {
-    name = `${baseName} (${suffix})`;
-  }
-  return name;
-}
 
 /**
  * Returns the custom scale of `fields`, which must have the result `ratio`. A real length in feet

@@ -1,6 +1,7 @@
 import type { TextPart } from "@/config/number-styles";
 import type { ChartOptions } from "@/shared/charts/chart-options";
 import { describeCount } from "@/shared/format/describe-count";
+import { toPlainPart } from "@/shared/format/plain-part";
 
 import type { Analysis, TwoVariableAnalysis } from "./analyze-data-set";
 import { describeEquation, describeSampleSize } from "./describe-analysis";
@@ -17,10 +18,6 @@ export interface ChartModel {
   readonly describeItem: (index: number) => TextPart[];
   readonly renderSvg: (options: ChartOptions, selectedIndex?: number) => string;
   readonly findItemIndex: (options: ChartOptions, position: Coordinates) => number | null;
-}
-
-function toPlainPart(value: number): TextPart {
-  return { value, style: "plain" };
 }
 
 function createHistogramModel(analysis: Analysis): ChartModel {

@@ -3,6 +3,7 @@ import type { Separator } from "@/config/settings-types";
 import { describeCell, readNumberColumn } from "@/shared/tables/read-number-column";
 import { readTable } from "@/shared/tables/read-table";
 import {
+  listValueColumns,
   ROW_NUMBER_HEADER,
   type Table,
   type TableChoices,
@@ -67,9 +68,7 @@ function getDefaultMapping(columns: readonly TableColumn[]): ColumnMapping {
 }
 
 function getLayout(table: Table, mapping: ColumnMapping | undefined): TableLayout {
-  const columns = table.columns.filter(
-    ({ content }) => content === "numbers" || content === "mostlyText",
-  );
+  const columns = listValueColumns(table);
   if (columns.length === 0) {
     throw new TableError(`No column from line ${table.rows[0].lineNumber} on holds numbers.`);
   }

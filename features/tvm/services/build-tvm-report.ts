@@ -1,17 +1,13 @@
 import type { StyledNumber } from "@/config/number-styles";
 import type { NumberFormat } from "@/config/settings-types";
 import { getInputStyle } from "@/shared/forms/field-value";
+import { getSolvedValues } from "@/shared/forms/solver/solve-draft";
 import { listPaymentOptionFields } from "@/shared/reports/payment-option-fields";
 import type { Report, ReportField } from "@/shared/reports/report";
 
 import { calculateTvmTotals, describeTvmAnswer } from "./describe-tvm";
 import { TVM_FIELDS } from "./tvm-fields";
-import {
-  getSolvedValues,
-  TVM_FIELD_NAMES,
-  type TvmFieldName,
-  type TvmSolution,
-} from "./tvm-problem";
+import { TVM_FIELD_NAMES, type TvmFieldName, type TvmSolution } from "./tvm-problem";
 
 function getLabel(name: TvmFieldName): string {
   return `${TVM_FIELDS[name].label} (${TVM_FIELDS[name].symbol})`;

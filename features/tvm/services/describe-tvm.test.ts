@@ -1,7 +1,8 @@
 import { formatNumber } from "@/shared/format/format-number";
+import { getSolvedValues } from "@/shared/forms/solver/solve-draft";
 
 import { calculateTvmTotals, describeTvmAnswer } from "./describe-tvm";
-import { getSolvedValues, solveTvmProblem, TVM_FIELD_NAMES, type TvmSolution } from "./tvm-problem";
+import { solveTvmProblem, TVM_FIELD_NAMES, type TvmSolution } from "./tvm-problem";
 
 const FORMAT = { decimals: 2, separator: "period" } as const;
 

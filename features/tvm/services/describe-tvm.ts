@@ -5,11 +5,12 @@ import { formatTextParts, formatValue } from "@/shared/format/format-number";
 import { describeCompounding } from "@/shared/forms/describe-compounding";
 import { getInputStyle } from "@/shared/forms/field-value";
 import { findFrequency } from "@/shared/forms/frequencies";
+import { getSolvedValues } from "@/shared/forms/solver/solve-draft";
 import { calculatePeriodicRate } from "@/shared/math/compounding";
 import { addWithoutResidue, roundHalfAwayFromZero } from "@/shared/math/rounding";
 
 import { TVM_FIELDS } from "./tvm-fields";
-import { getSolvedValues, type TvmSolution, type TvmValues } from "./tvm-problem";
+import { type TvmSolution, type TvmValues } from "./tvm-problem";
 
 /** Returns "30 years" for 360 monthly periods. */
 export function formatTerm(

@@ -1,6 +1,7 @@
-import { getSolvedValues, type TvmOptions, type TvmSolution } from "./tvm-problem";
+import { getSolvedValues } from "@/shared/forms/solver/solve-draft";
+import { HALF_CENT } from "@/shared/math/rounding";
 
-const HALF_CENT = 0.005;
+import { type TvmOptions, type TvmSolution } from "./tvm-problem";
 
 /** The `initialInputs` of the Amortization route. Amounts are positive for either party. */
 interface LoanRouteInputs extends TvmOptions {

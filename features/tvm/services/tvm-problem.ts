@@ -1,4 +1,10 @@
-import type { Answer, Failure, Problem, Solution } from "@/shared/forms/solver/solve-draft";
+import {
+  createNoSolutionFailure,
+  type Answer,
+  type Failure,
+  type Problem,
+  type Solution,
+} from "@/shared/forms/solver/solve-draft";
 import { calculatePeriodicRate } from "@/shared/math/compounding";
 
 import { solveTvm, type TvmInputs } from "./solve-tvm";
@@ -22,11 +28,6 @@ export interface TvmAnswer extends Answer {
 }
 
 export type TvmSolution = Solution<TvmFieldName, TvmOptions, TvmAnswer>;
-
-/** Returns all five values, with the answer in place of the unknown. */
-export function getSolvedValues({ values, unknown, value }: TvmSolution): TvmValues {
-  return { ...values, [unknown]: value } as TvmValues;
-}
 
 /** Returns the likely cause, for users, when `problem` has no solution. */
 function explainNoSolution({ values, options, unknown }: TvmProblem): string {
@@ -61,11 +62,7 @@ function explainNoSolution({ values, options, unknown }: TvmProblem): string {
 
 export function solveTvmProblem(problem: TvmProblem): TvmAnswer | Failure {
   const solutions = solveTvm({ ...problem.values, ...problem.options });
-  if (solutions.length === 0) {
-    return {
-      failure: { title: "No solution for these inputs", message: explainNoSolution(problem) },
-    };
-  }
+  if (solutions.length === 0) return createNoSolutionFailure(explainNoSolution(problem));
   // Of two rates, the field takes the lowest that is not negative.
   const value = solutions.find((solution) => solution >= 0) ?? solutions[solutions.length - 1];
   return { value, solutions };

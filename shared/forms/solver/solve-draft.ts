@@ -57,6 +57,20 @@ function createFailure(title: string, message: string): Failure {
   return { failure: { title, message } };
 }
 
+/** `message` gives the likely cause, and what to change. */
+export function createNoSolutionFailure(message: string): Failure {
+  return createFailure("No solution for these inputs", message);
+}
+
+/** Returns every field's number, with the answer in place of the unknown. */
+export function getSolvedValues<Name extends string>({
+  values,
+  unknown,
+  value,
+}: Solution<Name, unknown, Answer>): Readonly<Record<Name, number>> {
+  return { ...values, [unknown]: value } as Record<Name, number>;
+}
+
 /** Solves for the one blank field, or again for the answered one. */
 export function solveDraft<Name extends string, Options, ToolAnswer extends Answer>(
   { fields, solve }: Solver<Name, Options, ToolAnswer>,
